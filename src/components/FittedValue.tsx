@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+
+import { getFittingFontSize } from '../utils/textFit';
+import { typography, type ColorName } from '../utils/theme';
+import { AppText } from './AppText';
+
+type Props = {
+  text: string;
+  availableWidth: number;
+  maxFontSize?: number;
+  color?: ColorName;
+  testID?: string;
+};
+
+/** A number on one line that shrinks, at any font scale, so that no digit is cut. */
+export function FittedValue(props: Props) {
+  const { text, availableWidth, maxFontSize = typography.value.fontSize, color, testID } = props;
+  const fittingFontSize = getFittingFontSize(text, availableWidth);
+  const fontSize = Math.min(maxFontSize, fittingFontSize);
+  return (
+    <AppText
+      preset="value"
+      color={color}
+      testID={testID}
+      maxFontSizeMultiplier={fittingFontSize / fontSize}
+      style={[styles.value, { fontSize }]}
+    >
+      {text}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flexShrink: 0 },
+});

@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Has the screen reader speak `message` when it changes. Live regions work on Android only. */
+export function useAnnouncement(message: string | null) {
+  useEffect(() => {
+    if (message !== null) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+}

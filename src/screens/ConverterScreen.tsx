@@ -1,0 +1,75 @@
+import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Keypad } from '../components/Keypad';
+import { TopBar } from '../components/TopBar';
+import { useAppDispatch } from '../hooks/useAppDispatch';
+import { useAppSelector } from '../hooks/useAppSelector';
+import { useContentArea } from '../hooks/useContentArea';
+import { pasteFromClipboard } from '../store/clipboardThunks';
+import { pressKey } from '../store/inputThunks';
+import { selectNumberFormat, selectVisibleUnitIds } from '../store/selectors';
+import { getConverterLayout } from '../utils/converterLayout';
+import type { Key } from '../utils/keys';
+import { SEPARATORS } from '../utils/numberFormat';
+import { sizes, spacing } from '../utils/theme';
+import { InputField } from './converter/InputField';
+import { InputStatus } from './converter/InputStatus';
+import { Results } from './converter/Results';
+import { SourceUnitPicker } from './converter/SourceUnitPicker';
+import type { ScreenProps } from './routes';
+import { ScreenToast } from './ScreenToast';
+
+/** Lays out the parts. Each part selects its own state, so a key press does not render this. */
+export function ConverterScreen({ navigation }: ScreenProps<'Converter'>) {
+  const dispatch = useAppDispatch();
+  const numberFormat = useAppSelector(selectNumberFormat);
+  const rowCount = useAppSelector(selectVisibleUnitIds).length;
+  const handleKeyPress = useCallback((key: Key) => dispatch(pressKey(key)), [dispatch]);
+
+  const { width, padding } = useContentArea(sizes.twoColumnWidth.max);
+  const paddingTop = Math.max(useSafeAreaInsets().top, spacing.sm);
+  const height = useSafeAreaFrame().height - paddingTop - padding.paddingBottom;
+  const layout = getConverterLayout(width, height, rowCount);
+
+  const results = <Results width={layout.columnWidth} rowHeight={layout.rowHeight} />;
+  return (
+    <View style={[styles.screen, padding, { paddingTop }]}>
+      <View style={[styles.columns, { height: layout.contentHeight }]}>
+        {layout.isTwoColumn && <View style={styles.column}>{results}</View>}
+        <View style={styles.column}>
+          <TopBar
+            onPaste={() => void dispatch(pasteFromClipboard())}
+            onOpenRecents={() => navigation.navigate('Recents')}
+            onOpenSettings={() => navigation.navigate('Settings')}
+          />
+          <View style={styles.inputRow}>
+            <SourceUnitPicker />
+            <InputField />
+          </View>
+          <InputStatus />
+          <View style={[styles.flexibleArea, !layout.isTwoColumn && styles.resultArea]}>
+            {!layout.isTwoColumn && results}
+          </View>
+          <Keypad
+            width={layout.columnWidth}
+            keyHeight={layout.keyHeight}
+            decimalSeparator={SEPARATORS[numberFormat].decimal}
+            onPress={handleKeyPress}
+          />
+          <ScreenToast isOverTopBar />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, justifyContent: 'center' },
+  columns: { flexDirection: 'row', gap: sizes.columnGap },
+  column: { flex: 1 },
+  inputRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  flexibleArea: { flex: 1 },
+  resultArea: { marginBottom: spacing.md },
+});
