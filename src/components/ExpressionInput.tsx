@@ -8,6 +8,7 @@ import type { TextEdit, TextRange } from '../utils/textEdit';
 import { getFittingFontSize } from '../utils/textFit';
 import {
   INPUT_FONT_SIZES,
+  LARGE_INPUT_FONT_SIZES,
   MAX_CONTROL_FONT_SCALE,
   sizes,
   spacing,
@@ -18,21 +19,23 @@ type Props = {
   ref: Ref<TextInput>;
   text: string;
   selection: TextRange;
+  isLarge: boolean;
   onEdit: (edit: TextEdit) => void;
   onSelect: (selection: TextRange) => void;
   onTouch: () => void;
   onSubmit: () => void;
 };
 
-export function ExpressionInput({ ref, onTouch, onSubmit, ...field }: Props) {
+export function ExpressionInput({ ref, isLarge, onTouch, onSubmit, ...field }: Props) {
   const { colors } = useTheme();
   const { handleChangeText, handleSelectionChange } = useTextFieldEvents(field);
   const [width, setWidth] = useState(Infinity);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CONTROL_FONT_SCALE);
 
   const fittingFontSize = getFittingFontSize(field.text, width - 2 * spacing.xs) / fontScale;
-  const fontSize =
-    INPUT_FONT_SIZES.find(size => size <= fittingFontSize) ?? Math.min(...INPUT_FONT_SIZES);
+  const fontSizes = isLarge ? LARGE_INPUT_FONT_SIZES : INPUT_FONT_SIZES;
+  const fontSize = fontSizes.find(size => size <= fittingFontSize) ?? Math.min(...fontSizes);
+  const height = isLarge ? sizes.largeInputField : sizes.inputField;
 
   return (
     <TextInput
@@ -64,7 +67,7 @@ export function ExpressionInput({ ref, onTouch, onSubmit, ...field }: Props) {
       selectionHandleColor={colors.primary}
       cursorColor={colors.primary}
       underlineColorAndroid="transparent"
-      style={[styles.input, { fontSize, color: colors.text }]}
+      style={[styles.input, { height, fontSize, color: colors.text }]}
     />
   );
 }
@@ -74,7 +77,6 @@ const styles = StyleSheet.create({
     ...typography.value,
     flex: 1,
     minWidth: 0,
-    height: sizes.inputField,
     paddingHorizontal: spacing.xs,
     paddingVertical: 0,
     textAlign: 'right',

@@ -1,5 +1,5 @@
 import { memo, useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useRelativeTime } from '../hooks/useRelativeTime';
 import type { RecentConversion } from '../store/recentsSlice';
@@ -14,7 +14,6 @@ import { FittedValue } from './FittedValue';
 import { SwipeToDelete } from './SwipeToDelete';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: strings.recents.delete }];
-const RESERVED_WIDTH = 2 * spacing.lg + spacing.sm;
 
 type Props = {
   recent: RecentConversion;
@@ -28,7 +27,7 @@ type Props = {
 
 export const RecentRow = memo(function RecentRow(props: Props) {
   const { recent, numberFormat, width, isFirst, isLast, onRestore, onDelete } = props;
-  const { fontScale } = useWindowDimensions();
+
   const relativeTime = useRelativeTime(recent.createdAt);
   // Releasing a swipe can also fire the row's press.
   const isSwipe = useRef(false);
@@ -62,10 +61,7 @@ export const RecentRow = memo(function RecentRow(props: Props) {
         >
           <View style={styles.conversion}>
             <View style={styles.reading}>
-              <FittedValue
-                text={valueText}
-                availableWidth={width - RESERVED_WIDTH - sizes.symbolColumn * fontScale}
-              />
+              <FittedValue text={valueText} availableWidth={width - 2 * spacing.lg} />
               <AppText preset="symbol" color="accent">
                 {recent.sourceUnitId}
               </AppText>
@@ -103,5 +99,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   conversion: { maxWidth: '100%', gap: spacing.xxs },
-  reading: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  reading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
 });

@@ -1,8 +1,8 @@
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Row } from '../utils/resultRows';
-import { getFittingFontSize } from '../utils/textFit';
-import { sizes, spacing, typography } from '../utils/theme';
+import { getFittingFontSize, pickWiderText } from '../utils/textFit';
+import { sizes, spacing, typography, VALUE_FONT_SIZES } from '../utils/theme';
 import type { UnitId } from '../utils/units';
 import { Card } from './Card';
 import { ResultRow } from './ResultRow';
@@ -16,17 +16,23 @@ type Props = {
   isDimmed: boolean;
   width: number;
   rowHeight: number;
+  isLarge: boolean;
   onPress: (unitId: UnitId) => void;
   onCopy: (unitId: UnitId) => void;
 };
 
-export function ResultList({ rows, sourceUnitId, width, rowHeight, ...rowProps }: Props) {
+export function ResultList({ rows, sourceUnitId, width, rowHeight, isLarge, ...rowProps }: Props) {
   const { fontScale } = useWindowDimensions();
-  const valueWidth = width - RESERVED_WIDTH - sizes.symbolColumn * fontScale;
+  const longestValue = rows.map(row => row.valueText ?? '').reduce(pickWiderText, '');
+  const symbolWidth = (isLarge ? sizes.largeSymbolColumn : sizes.symbolColumn) * fontScale;
+  const widthBesideLabel = width - RESERVED_WIDTH - symbolWidth;
+  const isStacked =
+    getFittingFontSize(longestValue, widthBesideLabel) < VALUE_FONT_SIZES.min * fontScale;
+  const valueWidth = isStacked ? width - RESERVED_WIDTH : widthBesideLabel;
   // Values shrink together, which keeps fixed decimals aligned.
   const valueFontSize = Math.min(
-    typography.value.fontSize,
-    ...rows.map(row => getFittingFontSize(row.valueText ?? '', valueWidth)),
+    isLarge ? VALUE_FONT_SIZES.large : typography.value.fontSize,
+    getFittingFontSize(longestValue, valueWidth),
   );
 
   return (
@@ -40,6 +46,8 @@ export function ResultList({ rows, sourceUnitId, width, rowHeight, ...rowProps }
             valueText={valueText}
             isSource={unitId === sourceUnitId}
             hasDivider={index > 0 && ![unitId, rows[index - 1]?.unitId].includes(sourceUnitId)}
+            isStacked={isStacked}
+            isLarge={isLarge}
             minHeight={rowHeight}
             valueWidth={valueWidth}
             valueFontSize={valueFontSize}

@@ -18,6 +18,9 @@ type Props = {
   isSource: boolean;
   isDimmed: boolean;
   hasDivider: boolean;
+  /** Puts the value on its own line, below the label. */
+  isStacked: boolean;
+  isLarge: boolean;
   minHeight: number;
   valueWidth: number;
   valueFontSize: number;
@@ -34,7 +37,7 @@ export const ResultRow = memo(function ResultRow(props: Props) {
 
   // The copy button is a sibling of the row's button: a screen reader cannot reach a nested one.
   return (
-    <View style={[styles.row, isSource && { backgroundColor: colors.accentBackground }]}>
+    <View style={isSource && { backgroundColor: colors.accentBackground }}>
       {props.hasDivider && <Divider />}
       <AppPressable
         label={strings.converter.getRowLabel(valueText, unitId)}
@@ -42,9 +45,18 @@ export const ResultRow = memo(function ResultRow(props: Props) {
         accessibilityState={{ selected: isSource }}
         pressedBackground={isSource ? 'accentPressed' : 'controlBackground'}
         onPress={() => onPress(unitId)}
-        style={[styles.body, { minHeight: props.minHeight }]}
+        style={[
+          styles.body,
+          props.isStacked ? styles.stacked : styles.horizontal,
+          { minHeight: props.minHeight },
+        ]}
       >
-        <UnitLabel unitId={unitId} symbolColor={color} />
+        <UnitLabel
+          unitId={unitId}
+          symbolColor={color}
+          isOneLine={props.isStacked}
+          isLarge={props.isLarge}
+        />
         <FittedValue
           testID={`result-value-${unitId}`}
           text={valueText ?? strings.converter.noValue}
@@ -67,15 +79,12 @@ export const ResultRow = memo(function ResultRow(props: Props) {
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
   body: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
     paddingLeft: spacing.lg,
     paddingRight: sizes.touchTarget,
     paddingVertical: spacing.xs,
   },
+  horizontal: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stacked: { alignItems: 'flex-end', justifyContent: 'center' },
   copy: { position: 'absolute', right: 0, top: 0, bottom: 0, justifyContent: 'center' },
 });

@@ -62,6 +62,9 @@ export function Toast({ content, isVisible, isOverTopBar, onUndo }: Props) {
 
 const styles = StyleSheet.create({
   toast: {
+    width: '100%',
+    maxWidth: sizes.sheetWidth,
+    alignSelf: 'center',
     minHeight: sizes.topBar,
     flexDirection: 'row',
     alignItems: 'center',

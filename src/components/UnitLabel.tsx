@@ -2,20 +2,30 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { strings } from '../utils/strings';
-import type { ColorName } from '../utils/theme';
+import { spacing, type ColorName } from '../utils/theme';
 import type { UnitId } from '../utils/units';
 import { AppText } from './AppText';
 
-type Props = { unitId: UnitId; symbolColor: ColorName };
+type Props = { unitId: UnitId; symbolColor: ColorName; isOneLine: boolean; isLarge: boolean };
 
-/** A unit's symbol above its name. The name is ellipsized when the row needs the width. */
-export const UnitLabel = memo(function UnitLabel({ unitId, symbolColor }: Props) {
+/** A unit's symbol and name. The name is ellipsized when the row needs the width. */
+export const UnitLabel = memo(function UnitLabel({
+  unitId,
+  symbolColor,
+  isOneLine,
+  isLarge,
+}: Props) {
   return (
-    <View style={styles.label}>
-      <AppText preset="symbol" color={symbolColor} numberOfLines={1}>
+    <View style={isOneLine ? styles.oneLine : styles.twoLines}>
+      <AppText preset={isLarge ? 'heading' : 'symbol'} color={symbolColor}>
         {unitId}
       </AppText>
-      <AppText preset="smallCaption" color="textSecondary" numberOfLines={1}>
+      <AppText
+        preset={isLarge ? 'instructions' : 'smallCaption'}
+        color="textSecondary"
+        numberOfLines={1}
+        style={styles.name}
+      >
         {strings.unitNames[unitId]}
       </AppText>
     </View>
@@ -23,5 +33,7 @@ export const UnitLabel = memo(function UnitLabel({ unitId, symbolColor }: Props)
 });
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
+  twoLines: { flex: 1 },
+  oneLine: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  name: { flexShrink: 1 },
 });

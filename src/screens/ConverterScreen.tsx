@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ConverterFrame } from '../components/ConverterFrame';
 import { Keypad } from '../components/Keypad';
 import { TopBar } from '../components/TopBar';
 import { useAppDispatch } from '../hooks/useAppDispatch';
@@ -28,48 +29,42 @@ export function ConverterScreen({ navigation }: ScreenProps<'Converter'>) {
   const rowCount = useAppSelector(selectVisibleUnitIds).length;
   const handleKeyPress = useCallback((key: Key) => dispatch(pressKey(key)), [dispatch]);
 
-  const { width, padding } = useContentArea(sizes.twoColumnWidth.max);
+  const { width, padding } = useContentArea(sizes.maxConverterWidth);
   const paddingTop = Math.max(useSafeAreaInsets().top, spacing.sm);
   const height = useSafeAreaFrame().height - paddingTop - padding.paddingBottom;
   const layout = getConverterLayout(width, height, rowCount);
 
-  const results = <Results width={layout.columnWidth} rowHeight={layout.rowHeight} />;
   return (
     <View style={[styles.screen, padding, { paddingTop }]}>
-      <View style={[styles.columns, { height: layout.contentHeight }]}>
-        {layout.isTwoColumn && <View style={styles.column}>{results}</View>}
-        <View style={styles.column}>
-          <TopBar
-            onPaste={() => void dispatch(pasteFromClipboard())}
-            onOpenRecents={() => navigation.navigate('Recents')}
-            onOpenSettings={() => navigation.navigate('Settings')}
-          />
-          <View style={styles.inputRow}>
-            <SourceUnitPicker />
-            <InputField />
+      <ConverterFrame
+        kind={layout.kind}
+        topBar={
+          <View>
+            <TopBar
+              onPaste={() => void dispatch(pasteFromClipboard())}
+              onOpenRecents={() => navigation.navigate('Recents')}
+              onOpenSettings={() => navigation.navigate('Settings')}
+            />
+            <ScreenToast isOverTopBar />
           </View>
-          <InputStatus />
-          <View style={[styles.flexibleArea, !layout.isTwoColumn && styles.resultArea]}>
-            {!layout.isTwoColumn && results}
-          </View>
+        }
+        unitPicker={<SourceUnitPicker />}
+        field={<InputField isLarge={layout.kind === 'tablet'} />}
+        status={<InputStatus />}
+        results={<Results layout={layout} />}
+        keypad={
           <Keypad
             width={layout.columnWidth}
             keyHeight={layout.keyHeight}
             decimalSeparator={SEPARATORS[numberFormat].decimal}
             onPress={handleKeyPress}
           />
-          <ScreenToast isOverTopBar />
-        </View>
-      </View>
+        }
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, justifyContent: 'center' },
-  columns: { flexDirection: 'row', gap: sizes.columnGap },
-  column: { flex: 1 },
-  inputRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  flexibleArea: { flex: 1 },
-  resultArea: { marginBottom: spacing.md },
+  screen: { flex: 1 },
 });

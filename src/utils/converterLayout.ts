@@ -4,54 +4,48 @@ import { UNIT_IDS } from './units';
 const KEY_ROW_COUNT = 4;
 const KEYPAD_GAP_HEIGHT = (KEY_ROW_COUNT - 1) * sizes.keyGap;
 const HEADER_HEIGHT = sizes.topBar + sizes.inputField + sizes.inputMessage;
-const MAX_TWO_COLUMN_HEIGHT = UNIT_IDS.length * sizes.resultRowHeight.max;
 
 export type ConverterLayout = {
-  isTwoColumn: boolean;
-  contentHeight: number;
+  /** `landscape` and `tablet` have two columns. */
+  kind: 'portrait' | 'landscape' | 'tablet';
   columnWidth: number;
   keyHeight: number;
   rowHeight: number;
 };
 
-function clampHeight(height: number, { min, max }: { min: number; max: number }): number {
-  return Math.max(min, Math.min(max, Math.floor(height)));
+function clampKeyHeight(height: number): number {
+  return Math.max(sizes.keyHeight.min, Math.min(sizes.keyHeight.max, Math.floor(height)));
 }
 
-/** Rows share `listHeight`. Few rows stop at the regular height, or that of a full list if taller. */
 function getRowHeight(listHeight: number, rowCount: number): number {
-  const fullListRowHeight = clampHeight(listHeight / UNIT_IDS.length, sizes.resultRowHeight);
-  const max = Math.max(sizes.resultRowHeight.regular, fullListRowHeight);
-  return clampHeight(listHeight / rowCount, { min: sizes.resultRowHeight.min, max });
+  const { min, regular } = sizes.resultRowHeight;
+  if (rowCount * min > listHeight) {
+    // A row that is half visible shows that the list scrolls.
+    const visibleRowCount = Math.max(1, Math.round(listHeight / min)) - 0.5;
+    return Math.max(min, Math.floor(listHeight / visibleRowCount));
+  }
+  const max = Math.max(regular, listHeight / UNIT_IDS.length);
+  return Math.min(max, listHeight / rowCount);
 }
 
-function getTwoColumnLayout(width: number, height: number, rowCount: number): ConverterLayout {
-  const contentHeight = Math.min(height, MAX_TWO_COLUMN_HEIGHT);
-  const keysHeight = contentHeight - HEADER_HEIGHT - KEYPAD_GAP_HEIGHT;
-  return {
-    isTwoColumn: true,
-    contentHeight,
-    columnWidth: (width - sizes.columnGap) / 2,
-    keyHeight: clampHeight(keysHeight / KEY_ROW_COUNT, sizes.keyHeight),
-    rowHeight: getRowHeight(contentHeight, rowCount),
-  };
-}
-
-function getOneColumnLayout(width: number, height: number, rowCount: number): ConverterLayout {
+function getPortraitLayout(width: number, height: number, rowCount: number): ConverterLayout {
   const sharedHeight = height - HEADER_HEIGHT - spacing.md - KEYPAD_GAP_HEIGHT;
   // Keys and the rows of a full list grow in proportion to their base heights.
   const baseHeight =
     KEY_ROW_COUNT * sizes.keyHeight.regular + UNIT_IDS.length * sizes.resultRowHeight.min;
-  const keyHeight = clampHeight(
-    (sizes.keyHeight.regular * sharedHeight) / baseHeight,
-    sizes.keyHeight,
-  );
+  const keyHeight = clampKeyHeight((sizes.keyHeight.regular * sharedHeight) / baseHeight);
+  const rowHeight = getRowHeight(sharedHeight - KEY_ROW_COUNT * keyHeight, rowCount);
+  return { kind: 'portrait', columnWidth: width, keyHeight, rowHeight };
+}
+
+function getTwoColumnLayout(width: number, height: number, rowCount: number): ConverterLayout {
+  const isTablet = height >= sizes.minTabletSize.height;
+  const keysHeight = height - HEADER_HEIGHT - KEYPAD_GAP_HEIGHT;
   return {
-    isTwoColumn: false,
-    contentHeight: height,
-    columnWidth: width,
-    keyHeight,
-    rowHeight: getRowHeight(sharedHeight - KEY_ROW_COUNT * keyHeight, rowCount),
+    kind: isTablet ? 'tablet' : 'landscape',
+    columnWidth: (width - sizes.columnGap) / 2,
+    keyHeight: clampKeyHeight(keysHeight / KEY_ROW_COUNT),
+    rowHeight: getRowHeight(isTablet ? height - sizes.topBar - spacing.md : height, rowCount),
   };
 }
 
@@ -61,7 +55,7 @@ export function getConverterLayout(
   height: number,
   rowCount: number,
 ): ConverterLayout {
-  return width >= sizes.twoColumnWidth.min || width > height
+  return width >= sizes.minTabletSize.width || width > height
     ? getTwoColumnLayout(width, height, rowCount)
-    : getOneColumnLayout(width, height, rowCount);
+    : getPortraitLayout(width, height, rowCount);
 }

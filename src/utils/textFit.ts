@@ -1,11 +1,20 @@
 // Upper bounds of the advance widths in Inter Medium with tabular figures, in em.
-const SEPARATOR_WIDTH = 0.31;
-const CHARACTER_WIDTH = 0.66;
+const SEPARATOR_WIDTH = 0.29;
+const CHARACTER_WIDTH = 0.655;
+
+function estimateEmWidth(text: string): number {
+  let emWidth = 0;
+  for (const character of text) {
+    emWidth += character === '.' || character === ',' ? SEPARATOR_WIDTH : CHARACTER_WIDTH;
+  }
+  return emWidth;
+}
+
+export function pickWiderText(left: string, right: string): string {
+  return estimateEmWidth(right) > estimateEmWidth(left) ? right : left;
+}
 
 /** Returns the largest font size at which the numeric `text` fits in `availableWidth`. */
 export function getFittingFontSize(text: string, availableWidth: number): number {
-  const separatorCount = text.match(/[.,]/g)?.length ?? 0;
-  const emWidth =
-    separatorCount * SEPARATOR_WIDTH + (text.length - separatorCount) * CHARACTER_WIDTH;
-  return Math.floor(availableWidth / emWidth);
+  return availableWidth / estimateEmWidth(text);
 }

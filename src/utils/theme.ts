@@ -85,8 +85,12 @@ export const typography = {
   smallCaption: { fontFamily: fonts.regular, fontSize: 12 },
 };
 
+/** Result values use `large` on a tablet, and move below their label rather than shrink past `min`. */
+export const VALUE_FONT_SIZES = { min: 13, large: 30 };
+
 /** The input uses the largest of these font sizes at which it fits. */
-export const INPUT_FONT_SIZES = [44, 36, 29, 23] as const;
+export const INPUT_FONT_SIZES = [44, 36, 29, 23];
+export const LARGE_INPUT_FONT_SIZES = [80, 60, ...INPUT_FONT_SIZES];
 
 /** The font scale limit for the keys, the input and the top bar, whose heights are fixed. */
 export const MAX_CONTROL_FONT_SCALE = 1.2;
@@ -109,8 +113,10 @@ export const sizes = {
   emptyStateLogo: 84,
   topBar: 44,
   inputField: 56,
+  largeInputField: 120,
   inputMessage: 24,
   symbolColumn: 52,
+  largeSymbolColumn: 66,
   keyGap: 6,
   columnGap: 20,
   largeControl: 50,
@@ -124,9 +130,10 @@ export const sizes = {
   readableWidth: 600,
   grabber: { width: 36, height: 5 },
   switchTrack: { width: 50, height: 30 },
-  keyHeight: { min: 44, regular: 52, max: 84 },
-  resultRowHeight: { min: 44, regular: 64, max: 80 },
-  twoColumnWidth: { min: 700, max: 1040 },
+  keyHeight: { min: 44, regular: 52, max: 92 },
+  resultRowHeight: { min: 44, regular: 64 },
+  minTabletSize: { width: 660, height: 660 },
+  maxConverterWidth: 1180,
 };
 
 export const opacities = { pressed: 0.55, disabled: 0.35 };

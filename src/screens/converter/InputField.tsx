@@ -10,7 +10,7 @@ import { handleFieldEdit } from '../../store/fieldThunks';
 import { enterKey } from '../../store/inputThunks';
 import { selectFieldText, selectSelection } from '../../store/selectors';
 
-export function InputField() {
+export function InputField({ isLarge }: { isLarge: boolean }) {
   const dispatch = useAppDispatch();
   const text = useAppSelector(selectFieldText);
   const selection = useAppSelector(selectSelection);
@@ -29,6 +29,7 @@ export function InputField() {
     <ExpressionInput
       ref={inputRef}
       text={text}
+      isLarge={isLarge}
       selection={selection}
       onEdit={edit => dispatch(handleFieldEdit(edit))}
       onSelect={range => dispatch(selectionChanged(range))}

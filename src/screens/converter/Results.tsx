@@ -6,9 +6,10 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { copyRow } from '../../store/clipboardThunks';
 import { tapRow } from '../../store/inputThunks';
 import { selectIsDimmed, selectRows, selectSourceUnitId } from '../../store/selectors';
+import type { ConverterLayout } from '../../utils/converterLayout';
 import type { UnitId } from '../../utils/units';
 
-export function Results({ width, rowHeight }: { width: number; rowHeight: number }) {
+export function Results({ layout }: { layout: ConverterLayout }) {
   const dispatch = useAppDispatch();
   const rows = useAppSelector(selectRows);
   const sourceUnitId = useAppSelector(selectSourceUnitId);
@@ -21,8 +22,9 @@ export function Results({ width, rowHeight }: { width: number; rowHeight: number
       rows={rows}
       sourceUnitId={sourceUnitId}
       isDimmed={isDimmed}
-      width={width}
-      rowHeight={rowHeight}
+      width={layout.columnWidth}
+      rowHeight={layout.rowHeight}
+      isLarge={layout.kind === 'tablet'}
       onPress={handlePress}
       onCopy={handleCopy}
     />
