@@ -18,3 +18,10 @@ export function createStoredUnits(visibleUnitIds) {
     visible: visibleUnitIds.includes(unitId),
   }));
 }
+
+/** Maps the options of a case in test/cases/ to stored settings. */
+export function toStoredSettings({ sourceUnitId, numberFormat, precision = 'auto' }) {
+  const precisionSettings =
+    precision === 'auto' ? {} : { precisionMode: 'fixed', fixedDecimals: precision };
+  return { sourceUnitId, numberFormat, ...precisionSettings };
+}

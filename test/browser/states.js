@@ -103,6 +103,7 @@ export const STATES = {
 export const MAIN_STATE_NAMES = [
   'converter-value',
   'converter-fixed-10',
+  'converter-copied',
   'converter-unit-sheet',
   'recents-long-expression',
   'recents-confirmation',
