@@ -51,18 +51,19 @@ export const ResultRow = memo(function ResultRow(props: Props) {
           { minHeight: props.minHeight },
         ]}
       >
-        <UnitLabel
-          unitId={unitId}
-          symbolColor={color}
-          isOneLine={props.isStacked}
-          isLarge={props.isLarge}
-        />
         <FittedValue
           testID={`result-value-${unitId}`}
           text={valueText ?? strings.converter.noValue}
           color={isDimmed ? 'textDimmed' : color}
           availableWidth={props.valueWidth}
           maxFontSize={props.valueFontSize}
+        />
+
+        <UnitLabel
+          unitId={unitId}
+          symbolColor={color}
+          isOneLine={props.isStacked}
+          isLarge={props.isLarge}
         />
       </AppPressable>
       <View style={styles.copy}>
@@ -84,7 +85,8 @@ const styles = StyleSheet.create({
     paddingRight: sizes.touchTarget,
     paddingVertical: spacing.xs,
   },
-  horizontal: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  stacked: { alignItems: 'flex-end', justifyContent: 'center' },
+  // The children are in the order of the accessible name, which is the reverse of the visual one.
+  horizontal: { flexDirection: 'row-reverse', alignItems: 'center', gap: spacing.sm },
+  stacked: { flexDirection: 'column-reverse', alignItems: 'flex-end', justifyContent: 'center' },
   copy: { position: 'absolute', right: 0, top: 0, bottom: 0, justifyContent: 'center' },
 });

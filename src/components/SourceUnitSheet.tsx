@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { strings } from '../utils/strings';
 import { radii, sizes, spacing } from '../utils/theme';
 import type { UnitId } from '../utils/units';
@@ -19,6 +20,7 @@ type Props = {
 
 export function SourceUnitSheet({ isVisible, unitIds, sourceUnitId, onChoose, onClose }: Props) {
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { sheetTitle } = strings.converter;
   return (
     <BottomSheet title={sheetTitle} isVisible={isVisible} onClose={onClose}>
@@ -37,16 +39,18 @@ export function SourceUnitSheet({ isVisible, unitIds, sourceUnitId, onChoose, on
               onPress={() => onChoose(unitId)}
               style={styles.option}
             >
-              <AppText
-                preset="symbol"
-                color={isSelected ? 'accent' : 'text'}
-                style={{ minWidth: sizes.symbolColumn * fontScale }}
-              >
-                {unitId}
-              </AppText>
-              <AppText color={isSelected ? 'accent' : 'textSecondary'} style={styles.name}>
-                {strings.unitNames[unitId]}
-              </AppText>
+              <View style={[styles.label, !isLargeText && styles.horizontalLabel]}>
+                <AppText
+                  preset="symbol"
+                  color={isSelected ? 'accent' : 'text'}
+                  style={{ minWidth: sizes.symbolColumn * fontScale }}
+                >
+                  {unitId}
+                </AppText>
+                <AppText color={isSelected ? 'accent' : 'textSecondary'} style={styles.name}>
+                  {strings.unitNames[unitId]}
+                </AppText>
+              </View>
               {isSelected && <Icon icon={Check} color="accent" />}
             </AppPressable>
           );
@@ -66,5 +70,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.key,
   },
-  name: { flex: 1 },
+  label: { flex: 1 },
+  horizontalLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  name: { flexShrink: 1 },
 });

@@ -17,9 +17,6 @@ export const UnitLabel = memo(function UnitLabel({
 }: Props) {
   return (
     <View style={isOneLine ? styles.oneLine : styles.twoLines}>
-      <AppText preset={isLarge ? 'heading' : 'symbol'} color={symbolColor}>
-        {unitId}
-      </AppText>
       <AppText
         preset={isLarge ? 'instructions' : 'smallCaption'}
         color="textSecondary"
@@ -28,12 +25,22 @@ export const UnitLabel = memo(function UnitLabel({
       >
         {strings.unitNames[unitId]}
       </AppText>
+      <AppText preset={isLarge ? 'heading' : 'symbol'} color={symbolColor}>
+        {unitId}
+      </AppText>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  twoLines: { flex: 1 },
-  oneLine: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  // The children are in the order of the row's accessible name.
+  twoLines: { flex: 1, flexDirection: 'column-reverse' },
+  oneLine: {
+    alignSelf: 'stretch',
+    flexDirection: 'row-reverse',
+    justifyContent: 'flex-end',
+    alignItems: 'baseline',
+    gap: spacing.sm,
+  },
   name: { flexShrink: 1 },
 });

@@ -27,11 +27,11 @@ export function createAutoSaveMiddleware() {
   listener.startListening({
     predicate: (action, state, previousState) =>
       isCancellation(action) || (isUserEdit(action) && hasReadingChanged(state, previousState)),
-    effect: async (action, { cancelActiveListeners, delay, dispatch }) => {
-      cancelActiveListeners();
+    effect: async (action, api) => {
+      api.cancelActiveListeners();
       if (isUserEdit(action)) {
-        await delay(AUTO_SAVE_DELAY_MS);
-        dispatch(saveRecent());
+        await api.delay(AUTO_SAVE_DELAY_MS);
+        api.dispatch(saveRecent());
       }
     },
   });

@@ -51,7 +51,7 @@ export const strings = {
     dimmedRowHint: 'Last valid result. Converts from this unit',
     getChipLabel: (unitId: UnitId) => `Convert from ${unitId}, ${unitNames[unitId]}`,
     getRowLabel: (valueText: string | null, unitId: UnitId) =>
-      `${valueText ?? 'No value'} ${unitNames[unitId]}`,
+      `${valueText ?? 'No value'} ${unitNames[unitId]} (${unitId})`,
     getCopyLabel: (unitId: UnitId) => `Copy ${unitNames[unitId]}`,
     getRunningResult: (valueText: string, unitId: UnitId) => `= ${valueText} ${unitId}`,
     getResultAnnouncement: (valueText: string, unitId: UnitId) =>
@@ -85,7 +85,7 @@ export const strings = {
     emptyBody: 'Values you convert appear here.',
     restoreHint: 'Opens this value in the converter',
     getRowLabel: (valueText: string, unitId: UnitId, expression: string | null, time: string) =>
-      `${valueText} ${unitId}, ${expression === null ? '' : `from ${expression}, `}${time}`,
+      [`${valueText} ${unitId}`, expression, time].filter(Boolean).join(', '),
     delete: 'Delete',
     deleted: 'Conversion deleted',
     undo: 'Undo',

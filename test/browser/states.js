@@ -25,7 +25,7 @@ const createRecentsState = (recents, arrange) =>
 const createSettingsState = (settings, arrange) =>
   createScreenState(['Settings'], { settings, recents: createSampleRecents() }, arrange);
 const createUnitsState = (visibleUnitIds, arrange) =>
-  createScreenState(['Settings', 'Units'], { units: createStoredUnits(visibleUnitIds) }, arrange);
+  createScreenState(['Settings', /^Units/], { units: createStoredUnits(visibleUnitIds) }, arrange);
 
 /** Every designed state: the data stored at launch, and the actions that lead to it. */
 export const STATES = {

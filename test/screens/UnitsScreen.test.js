@@ -6,7 +6,7 @@ import { createStoredUnits } from '../storedData';
 
 async function openUnits(units) {
   const services = await renderApp({ units });
-  await pressButtons('Settings', 'Units');
+  await pressButtons('Settings', /^Units/);
   return services;
 }
 

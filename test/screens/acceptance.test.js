@@ -96,7 +96,7 @@ test('7. Copy', async () => {
 test('8. Restore a recent entry', async () => {
   await renderApp({ settings: { sourceUnitId: 'psi' } });
   await pressKeys('37=C');
-  await pressButtons('No value Bar');
+  await pressButtons(/^No value Bar/);
 
   await pressButtons('Recents', /^37 psi/);
 
@@ -108,7 +108,7 @@ test('8. Restore a recent entry', async () => {
 test('9. Units order and visibility', async () => {
   const expectedUnitIds = ['psi', 'bar', 'kPa', 'MPa', 'hPa', 'atm', 'mmHg', 'inHg'];
   const services = await renderApp();
-  await pressButtons('Settings', 'Units');
+  await pressButtons('Settings', /^Units/);
 
   await pressControl('switch', 'Pa Pascal');
   fireEvent(screen.getByTestId('drag-handle-psi'), 'dragEnd', { from: 1, to: 0 });
@@ -121,7 +121,7 @@ test('9. Units order and visibility', async () => {
 
 test('10. Last visible unit', async () => {
   await renderApp({ units: createStoredUnits(['bar']) });
-  await pressButtons('Settings', 'Units');
+  await pressButtons('Settings', /^Units/);
 
   await pressControl('switch', 'bar Bar');
 
@@ -136,7 +136,7 @@ test('11. Offline', async () => {
   await renderApp();
 
   await pressKeys('2.2=');
-  await pressButtons('Recents', /^2.2 bar/, 'Settings', 'Units', 'Back', 'Back');
+  await pressButtons('Recents', /^2.2 bar/, 'Settings', /^Units/, 'Back', 'Back');
 
   expect(getValue('psi')).toHaveTextContent('31.9083');
   expect(fetchSpy).not.toHaveBeenCalled();

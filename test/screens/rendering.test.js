@@ -38,7 +38,7 @@ test('a key press re-renders no other screen', async () => {
   const key = screen.getByLabelText('7');
   const value = getValue('bar');
   await pressButtons('Settings');
-  const getRenderedLabels = trackRenders(['Automatic', 'Dark', 'Units']);
+  const getRenderedLabels = trackRenders(['Automatic', 'Dark', /^Units/]);
 
   fireEvent.press(key);
 

@@ -24,8 +24,7 @@ export function DataSection({ onOpenUnits }: { onOpenUnits: () => void }) {
   return (
     <SettingsSection>
       <AppPressable
-        label={strings.units.title}
-        accessibilityValue={{ text: unitSummary }}
+        label={`${strings.units.title}, ${unitSummary}`}
         pressedBackground="controlBackground"
         onPress={onOpenUnits}
       >
