@@ -44,6 +44,13 @@ export default defineConfig(({ mode }) => {
     },
     server: { host: '127.0.0.1' },
     preview: { host: '127.0.0.1' },
-    build: { outDir: '../build/preview', emptyOutDir: true, chunkSizeWarningLimit: 2000 },
+    build: {
+      outDir: '../build/preview',
+      emptyOutDir: true,
+      chunkSizeWarningLimit: 2000,
+      rolldownOptions: {
+        input: ['index.html', 'baseline.html'].map(name => `${import.meta.dirname}/${name}`),
+      },
+    },
   };
 });

@@ -31,6 +31,7 @@ export function compareRows(conversion) {
   return createRows(value, { ...conversion, unitIds: UNIT_IDS }).map(({ unitId, valueText }) => {
     const exact = getExactValue(conversion, unitId);
     const digitCount = precision === 'auto' ? 6 : exact.e + 1 + precision;
-    return { displayed: parseDisplayedValue(valueText, numberFormat), exact, digitCount };
+    const displayed = parseDisplayedValue(valueText, numberFormat);
+    return { displayed, exact, isExact: displayed.eq(exact), digitCount };
   });
 }
