@@ -6,7 +6,8 @@ import { AppText } from './AppText';
 
 type Props = {
   text: string;
-  availableWidth: number;
+  minWidth?: number;
+  maxWidth: number;
   maxFontSize?: number;
   color?: ColorName;
   testID?: string;
@@ -14,8 +15,15 @@ type Props = {
 
 /** A number on one line that shrinks, at any font scale, so that no digit is cut. */
 export function FittedValue(props: Props) {
-  const { text, availableWidth, maxFontSize = typography.value.fontSize, color, testID } = props;
-  const fittingFontSize = getFittingFontSize(text, availableWidth);
+  const {
+    text,
+    minWidth,
+    maxWidth,
+    maxFontSize = typography.value.fontSize,
+    color,
+    testID,
+  } = props;
+  const fittingFontSize = getFittingFontSize(text, maxWidth);
   const fontSize = Math.min(maxFontSize, fittingFontSize);
   return (
     <AppText
@@ -23,7 +31,7 @@ export function FittedValue(props: Props) {
       color={color}
       testID={testID}
       maxFontSizeMultiplier={fittingFontSize / fontSize}
-      style={[styles.value, { fontSize }]}
+      style={[styles.value, { minWidth, fontSize }]}
     >
       {text}
     </AppText>
@@ -31,5 +39,5 @@ export function FittedValue(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  value: { flexShrink: 0 },
+  value: { flexShrink: 0, textAlign: 'right' },
 });

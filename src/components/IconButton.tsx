@@ -1,4 +1,4 @@
-import { memo, type ComponentProps } from 'react';
+import { type ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { radii } from '../utils/theme';
@@ -11,12 +11,7 @@ type Props = ComponentProps<typeof Icon> & {
   onPress: () => void;
 };
 
-export const IconButton = memo(function IconButton({
-  label,
-  disabled,
-  onPress,
-  ...iconProps
-}: Props) {
+export function IconButton({ label, disabled, onPress, ...iconProps }: Props) {
   return (
     <AppPressable
       label={label}
@@ -28,7 +23,7 @@ export const IconButton = memo(function IconButton({
       <Icon {...iconProps} />
     </AppPressable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.control },

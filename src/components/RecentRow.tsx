@@ -61,7 +61,7 @@ export const RecentRow = memo(function RecentRow(props: Props) {
         >
           <View style={styles.conversion}>
             <View style={styles.reading}>
-              <FittedValue text={valueText} availableWidth={width - 2 * spacing.lg} />
+              <FittedValue text={valueText} maxWidth={width - 2 * spacing.lg} />
               <AppText preset="symbol" color="accent">
                 {recent.sourceUnitId}
               </AppText>

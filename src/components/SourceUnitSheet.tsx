@@ -43,7 +43,7 @@ export function SourceUnitSheet({ isVisible, unitIds, sourceUnitId, onChoose, on
                 <AppText
                   preset="symbol"
                   color={isSelected ? 'accent' : 'text'}
-                  style={{ minWidth: sizes.symbolColumn * fontScale }}
+                  style={{ minWidth: sizes.unitLabelWidth.symbol * fontScale }}
                 >
                   {unitId}
                 </AppText>

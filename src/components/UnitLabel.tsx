@@ -33,7 +33,6 @@ export const UnitLabel = memo(function UnitLabel({
 });
 
 const styles = StyleSheet.create({
-  // The children are in the order of the row's accessible name.
   twoLines: { flex: 1, flexDirection: 'column-reverse' },
   oneLine: {
     alignSelf: 'stretch',

@@ -7,13 +7,13 @@ import type { UnitId } from '../utils/units';
 import { inputEdited, readingPasted } from './converterSlice';
 import { refuseAction } from './refuseAction';
 import type { AppThunk } from './rootReducer';
-import { selectInput, selectNumberFormat, selectRows } from './selectors';
+import { selectInput, selectNumberFormat, selectValueText } from './selectors';
 import { toastShown } from './toastSlice';
 
 export function copyRow(unitId: UnitId): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clipboard }) => {
-    const valueText = selectRows(getState()).find(row => row.unitId === unitId)?.valueText;
-    if (!valueText) {
+    const valueText = selectValueText(getState(), unitId);
+    if (valueText === null) {
       return;
     }
     try {

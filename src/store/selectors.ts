@@ -5,6 +5,8 @@ import { formatUnroundedValue, formatValue, type Precision } from '../utils/numb
 import { isInRange } from '../utils/pressureInput';
 import { createRows } from '../utils/resultRows';
 import { strings } from '../utils/strings';
+import { pickWiderText } from '../utils/textFit';
+import type { UnitId } from '../utils/units';
 import { evaluateConverter } from './converterSlice';
 import { createSelector } from './createSelector';
 import type { RootState } from './rootReducer';
@@ -48,6 +50,18 @@ export const selectRows = createSelector(
   [selectRowValue, selectSourceUnitId, selectVisibleUnitIds, selectNumberFormat, selectPrecision],
   (value, sourceUnitId, unitIds, numberFormat, precision) =>
     createRows(value, { sourceUnitId, unitIds, numberFormat, precision }),
+);
+
+export function selectHasRowValue(state: RootState): boolean {
+  return selectRowValue(state) !== null;
+}
+
+export function selectValueText(state: RootState, unitId: UnitId): string | null {
+  return selectRows(state).find(row => row.unitId === unitId)?.valueText ?? null;
+}
+
+export const selectWidestValueText = createSelector([selectRows], rows =>
+  rows.map(row => row.valueText ?? '').reduce(pickWiderText, ''),
 );
 
 export const selectInputMessage = createSelector(

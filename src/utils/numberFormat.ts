@@ -20,6 +20,7 @@ export const SEPARATORS: Record<NumberFormat, Separators> = {
 };
 
 const AUTO_SIGNIFICANT_DIGITS = 6;
+const GROUP_SIZE = 3;
 const MIN_PLAIN_EXPONENT = -4;
 const MAX_PLAIN_EXPONENT = 11;
 
@@ -30,9 +31,15 @@ export function roundValue(value: number, precision: Precision): Big {
 }
 
 function localizePlainDecimal(text: string, { decimal, group }: Separators): string {
-  const [integer = '', fraction] = text.split('.');
-  const groupedInteger = integer.replace(/\B(?=(?:\d{3})+$)/g, group);
-  return fraction === undefined ? groupedInteger : groupedInteger + decimal + fraction;
+  const pointIndex = text.indexOf('.');
+  const firstDigitIndex = text.startsWith('-') ? 1 : 0;
+  // Builds the result from the right: the fraction, then groups of three digits.
+  let index = pointIndex === -1 ? text.length : pointIndex;
+  let tail = pointIndex === -1 ? '' : decimal + text.slice(pointIndex + 1);
+  for (; index - GROUP_SIZE > firstDigitIndex; index -= GROUP_SIZE) {
+    tail = group + text.slice(index - GROUP_SIZE, index) + tail;
+  }
+  return text.slice(0, index) + tail;
 }
 
 function formatSignificantDigits(decimal: Big, separators: Separators): string {

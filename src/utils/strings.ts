@@ -48,10 +48,9 @@ export const strings = {
     noValue: '—',
     sheetTitle: 'Convert from',
     rowHint: 'Converts from this unit',
-    dimmedRowHint: 'Last valid result. Converts from this unit',
+
     getChipLabel: (unitId: UnitId) => `Convert from ${unitId}, ${unitNames[unitId]}`,
-    getRowLabel: (valueText: string | null, unitId: UnitId) =>
-      `${valueText ?? 'No value'} ${unitNames[unitId]} (${unitId})`,
+
     getCopyLabel: (unitId: UnitId) => `Copy ${unitNames[unitId]}`,
     getRunningResult: (valueText: string, unitId: UnitId) => `= ${valueText} ${unitId}`,
     getResultAnnouncement: (valueText: string, unitId: UnitId) =>

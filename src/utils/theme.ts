@@ -115,8 +115,9 @@ export const sizes = {
   inputField: 56,
   largeInputField: 120,
   inputMessage: 24,
-  symbolColumn: 52,
-  largeSymbolColumn: 66,
+  // The widths of the widest symbol and the longest name.
+  unitLabelWidth: { symbol: 52, name: 142 },
+  largeUnitLabelWidth: { symbol: 66, name: 178 },
   keyGap: 6,
   columnGap: 20,
   largeControl: 50,

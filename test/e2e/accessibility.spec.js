@@ -34,6 +34,12 @@ for (const colorScheme of ['light', 'dark']) {
   }
 }
 
+test("a row's name is its value and its unit", async ({ app }) => {
+  await app.launch({ stored: { settings: { lastInput: '2.2' } } });
+
+  await expect(app.getButton('31.9083 Pounds per square inch psi')).toBeVisible();
+});
+
 test('the sheet does not slide when Reduce Motion is on', async ({ app, page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.launch();

@@ -27,7 +27,7 @@ test('shows a hint and dashes while the input is empty', async () => {
 test('makes a tapped row the source', async () => {
   await renderWithInput('2.2');
 
-  await pressButtons(/^31.9083 Pounds per square inch/);
+  await pressControl('button', '31.9083');
 
   expect(getField()).toHaveDisplayValue('31.9083');
   expect(screen.getByTestId('source-unit-chip')).toHaveTextContent('psi');

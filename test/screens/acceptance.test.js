@@ -96,7 +96,7 @@ test('7. Copy', async () => {
 test('8. Restore a recent entry', async () => {
   await renderApp({ settings: { sourceUnitId: 'psi' } });
   await pressKeys('37=C');
-  await pressButtons(/^No value Bar/);
+  await pressControl('button', 'Bar');
 
   await pressButtons('Recents', /^37 psi/);
 

@@ -42,6 +42,7 @@ test.each([
 test.each([
   ['0.1+0.2-0.3', 0],
   ['743.11-741.979', 1.131],
+  ['1-.999999999999993', 1e-14],
   ['999999999999999-1', 999999999999998],
 ])('rounds a sum to 15 digits of its larger operand: %s', (expression, value) => {
   expect(getValue(expression)).toBe(value);

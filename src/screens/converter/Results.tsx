@@ -1,32 +1,54 @@
-import { useCallback } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
-import { ResultList } from '../../components/ResultList';
+import { Card } from '../../components/Card';
+import { ResultRow } from '../../components/ResultRow';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { copyRow } from '../../store/clipboardThunks';
 import { tapRow } from '../../store/inputThunks';
-import { selectIsDimmed, selectRows, selectSourceUnitId } from '../../store/selectors';
+import {
+  selectSourceUnitId,
+  selectVisibleUnitIds,
+  selectWidestValueText,
+} from '../../store/selectors';
 import type { ConverterLayout } from '../../utils/converterLayout';
-import type { UnitId } from '../../utils/units';
+import { getValueFit } from '../../utils/valueFit';
+import { RowCopyButton } from './RowCopyButton';
+import { RowValue } from './RowValue';
 
 export function Results({ layout }: { layout: ConverterLayout }) {
   const dispatch = useAppDispatch();
-  const rows = useAppSelector(selectRows);
+  const { fontScale } = useWindowDimensions();
+  const unitIds = useAppSelector(selectVisibleUnitIds);
   const sourceUnitId = useAppSelector(selectSourceUnitId);
-  const isDimmed = useAppSelector(selectIsDimmed);
-  const handlePress = useCallback((unitId: UnitId) => dispatch(tapRow(unitId)), [dispatch]);
-  const handleCopy = useCallback((unitId: UnitId) => void dispatch(copyRow(unitId)), [dispatch]);
+  const fit = useAppSelector(
+    state => getValueFit(selectWidestValueText(state), layout, fontScale),
+    shallowEqual,
+  );
 
   return (
-    <ResultList
-      rows={rows}
-      sourceUnitId={sourceUnitId}
-      isDimmed={isDimmed}
-      width={layout.columnWidth}
-      rowHeight={layout.rowHeight}
-      isLarge={layout.kind === 'tablet'}
-      onPress={handlePress}
-      onCopy={handleCopy}
-    />
+    <Card style={styles.card}>
+      {/* By default, the first tap in a scroll view only takes the focus from the field. */}
+      <ScrollView keyboardShouldPersistTaps="always" alwaysBounceVertical={false}>
+        {unitIds.map((unitId, index) => (
+          <ResultRow
+            key={unitId}
+            unitId={unitId}
+            value={<RowValue unitId={unitId} isSource={unitId === sourceUnitId} fit={fit} />}
+            copyButton={<RowCopyButton unitId={unitId} />}
+            isSource={unitId === sourceUnitId}
+            hasDivider={index > 0 && ![unitId, unitIds[index - 1]].includes(sourceUnitId)}
+            isStacked={fit.isStacked}
+            isLarge={layout.kind === 'tablet'}
+            minHeight={layout.rowHeight}
+            onPress={() => dispatch(tapRow(unitId))}
+          />
+        ))}
+      </ScrollView>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexShrink: 1 },
+});
