@@ -1,4 +1,4 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useTheme } from '../hooks/useTheme';
 import { typography, type ColorName } from '../utils/theme';
@@ -7,5 +7,7 @@ type Props = TextProps & { preset?: keyof typeof typography; color?: ColorName }
 
 export function AppText({ preset = 'body', color = 'text', style, ...textProps }: Props) {
   const { colors } = useTheme();
-  return <Text {...textProps} style={[typography[preset], { color: colors[color] }, style]} />;
+  return <Text {...textProps} style={[presetStyles[preset], { color: colors[color] }, style]} />;
 }
+
+const presetStyles = StyleSheet.create(typography);

@@ -18,6 +18,8 @@ import { ClearRecentsDialog } from './ClearRecentsDialog';
 import type { ScreenProps } from './routes';
 import { ScreenToast } from './ScreenToast';
 
+// Each row mounts its own gesture recognizers; the default of 21 screens would mount all 50.
+const RENDERED_SCREEN_COUNT = 5;
 const ROW_TRANSITION = LinearTransition.duration(ANIMATION_DURATION_MS);
 
 export function RecentsScreen({ navigation }: ScreenProps<'Recents'>) {
@@ -56,6 +58,7 @@ export function RecentsScreen({ navigation }: ScreenProps<'Recents'>) {
       <Animated.FlatList
         data={recents}
         keyExtractor={recent => recent.id}
+        windowSize={RENDERED_SCREEN_COUNT}
         itemLayoutAnimation={ROW_TRANSITION}
         contentContainerStyle={[styles.content, padding]}
         ListHeaderComponent={<ScreenTitle>{strings.recents.title}</ScreenTitle>}
