@@ -21,7 +21,7 @@ type Options = {
 
 type Timestamped<Value> = { value: Value; timestamp: number };
 
-function getRecentValue<Value>(entry: Timestamped<Value> | null): Value | undefined {
+function getUnexpiredValue<Value>(entry: Timestamped<Value> | null): Value | undefined {
   return entry && Date.now() - entry.timestamp < SAME_EDIT_WINDOW_MS ? entry.value : undefined;
 }
 
@@ -32,18 +32,18 @@ function getRecentValue<Value>(entry: Timestamped<Value> | null): Value | undefi
 export function useTextFieldEvents({ text, selection, onEdit, onSelect }: Options) {
   const reportedText = useRef<Timestamped<string>>(null);
   const renderedText = useRef<Timestamped<string>>(null);
-  const collapsedSelection = useRef<Timestamped<TextRange>>(null);
+  const selectionBeforeCollapse = useRef<Timestamped<TextRange>>(null);
 
   useLayoutEffect(() => {
     renderedText.current = { value: text, timestamp: Date.now() };
   }, [text]);
 
   function handleChangeText(newText: string) {
-    const range = getRecentValue(collapsedSelection.current) ?? selection;
+    const range = getUnexpiredValue(selectionBeforeCollapse.current) ?? selection;
     // A second key can arrive before the native field has received the result of the first.
-    const isFollowUpKey = newText.slice(0, -1) === getRecentValue(reportedText.current);
+    const isFollowUpKey = newText.slice(0, -1) === getUnexpiredValue(reportedText.current);
     reportedText.current = { value: newText, timestamp: Date.now() };
-    collapsedSelection.current = null;
+    selectionBeforeCollapse.current = null;
     onEdit(
       isFollowUpKey && selection.start === text.length
         ? { ...selection, text: newText.slice(-1) }
@@ -55,7 +55,7 @@ export function useTextFieldEvents({ text, selection, onEdit, onSelect }: Option
     // Android also reports the caret positions that a text change passes through.
     if (Platform.OS === 'android') {
       return [reportedText, renderedText].some(
-        ({ current }) => getRecentValue(current) !== undefined,
+        ({ current }) => getUnexpiredValue(current) !== undefined,
       );
     }
     // iOS can report the caret in the edited text before it reports the edit.
@@ -70,7 +70,9 @@ export function useTextFieldEvents({ text, selection, onEdit, onSelect }: Option
     // Android collapses a selection to its end immediately before it replaces the selected text.
     const isCollapsed =
       Platform.OS === 'android' && isSameRange(newSelection, createCaret(selection.end));
-    collapsedSelection.current = isCollapsed ? { value: selection, timestamp: Date.now() } : null;
+    selectionBeforeCollapse.current = isCollapsed
+      ? { value: selection, timestamp: Date.now() }
+      : null;
     onSelect(newSelection);
   }
 

@@ -43,6 +43,10 @@ export function pasteText(text: string, range: TextRange): AppThunk {
       );
       return;
     }
+    if (paste.isBracketed) {
+      dispatch(refuseAction(strings.pasteRefusals.unreadableNumber));
+      return;
+    }
     const isAfterNumber = /[\d.]/.test(input.charAt(range.start - 1));
     const edit = {
       ...range,

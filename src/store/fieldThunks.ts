@@ -1,4 +1,5 @@
 import { findKey } from '../utils/keys';
+import { normalizeText } from '../utils/paste/normalizeText';
 import type { TextEdit } from '../utils/textEdit';
 import { pasteText } from './clipboardThunks';
 import { selectionChanged } from './converterSlice';
@@ -20,7 +21,7 @@ export function handleFieldEdit(edit: TextEdit): AppThunk {
       dispatch(pasteText(text, range));
       return;
     }
-    const key = findKey(text);
+    const key = findKey(normalizeText(text));
     if (key) {
       dispatch(selectionChanged(range));
       dispatch(enterKey(key));

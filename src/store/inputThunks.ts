@@ -1,7 +1,7 @@
 import { toDecimal } from '../utils/decimal';
 import { toInputText, toRowInputText } from '../utils/inputText';
 import { getKeyEdit, type Key } from '../utils/keys';
-import type { HapticType } from '../utils/services';
+
 import { strings } from '../utils/strings';
 import { findExceededLimit, type TextEdit } from '../utils/textEdit';
 import { convertPressure, type UnitId } from '../utils/units';
@@ -58,10 +58,10 @@ export function enterKey(key: Key): AppThunk<boolean> {
 }
 
 export function pressKey(key: Key): AppThunk {
-  return (dispatch, _getState, { haptics }) => {
-    const hapticType: HapticType = key === 'equals' ? 'confirm' : 'keyboardTap';
+  return (dispatch, getState, { haptics }) => {
+    const isResult = key === 'equals' && selectEvaluation(getState()).parseState === 'valid';
     if (dispatch(enterKey(key))) {
-      haptics.trigger(hapticType);
+      haptics.trigger(isResult ? 'confirm' : 'keyboardTap');
     }
   };
 }

@@ -7,7 +7,7 @@ export type Storage = {
 };
 
 /** These three types need no vibration permission on Android. */
-export type HapticType = 'keyboardTap' | 'confirm' | 'reject';
+type HapticType = 'keyboardTap' | 'confirm' | 'reject';
 
 /** The platform features that an entry point passes to `App`. */
 export type Services = {

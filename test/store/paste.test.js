@@ -29,6 +29,14 @@ describe('the Paste button', () => {
     expect(app.getState().converter).toMatchObject({ input: '5', sourceUnitId: 'psi' });
   });
 
+  test('refuses to append a bracketed calculation', async () => {
+    const app = await launchWithInput('2*');
+
+    await app.paste('(3+4)');
+
+    expect(app.getToast()).toBe('Could not read that number');
+  });
+
   test('refuses to append past 64 characters', async () => {
     const app = await launchWithInput('1+'.repeat(31));
 
@@ -57,12 +65,16 @@ describe('the Paste button', () => {
 });
 
 describe('a paste at the caret', () => {
-  test('keeps a leading operator after a number', async () => {
+  test.each([
+    ['+5', '32+5'],
+    ['x2', '32×2'],
+    ['÷−2', '32÷−2'],
+  ])('keeps the leading operator of %s after a number', async (text, field) => {
     const app = await launchWithInput('32');
 
-    app.dispatch(pasteText('+5', createCaret(2)));
+    app.dispatch(pasteText(text, createCaret(2)));
 
-    expect(app.getField()).toBe('32+5');
+    expect(app.getField()).toBe(field);
   });
 
   test('drops a plus sign after an operator', async () => {

@@ -52,6 +52,15 @@ describe('writes', () => {
     expect(app.storage.entries.has('pascaline.recents')).toBe(false);
   });
 
+  test('one write per key is in flight', async () => {
+    const app = await launchStore();
+    app.storage.shouldHoldWrites = true;
+
+    app.pressKeys('123');
+
+    expect(app.storage.heldWrites).toHaveLength(1);
+  });
+
   test('the newest value wins when storage finishes writes out of order', async () => {
     const app = await launchStore();
     app.storage.shouldHoldWrites = true;
@@ -148,6 +157,14 @@ describe('after a read that throws', () => {
     app.pressKeys('9=');
 
     expect((await app.relaunch()).getRecentValues()).toEqual([9, 37, 2.2]);
+  });
+
+  test('a new recent that duplicates the newest stored one is dropped', async () => {
+    const app = await launchWithFailedReads({ recents: createSampleRecents(2).slice(1) });
+
+    app.pressKeys('2.2=');
+
+    expect((await app.relaunch()).getRecentValues()).toEqual([2.2]);
   });
 
   test('stored hidden units are kept under a new order', async () => {

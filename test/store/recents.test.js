@@ -1,7 +1,7 @@
 import { createSampleRecents } from '../../dev/sampleData';
 import { selectionChanged, sourceUnitChosen } from '../../src/store/converterSlice';
 import { tapRow } from '../../src/store/inputThunks';
-import { deletionUndone, recentsCleared } from '../../src/store/recentsSlice';
+import { deletionUndone, recentSaved, recentsCleared } from '../../src/store/recentsSlice';
 import { deleteRecent, restoreRecent } from '../../src/store/recentsThunks';
 import { settingsChanged } from '../../src/store/settingsSlice';
 import { createCaret } from '../../src/utils/textEdit';
@@ -98,6 +98,17 @@ describe('the auto-save timer', () => {
     await advanceTime(1999);
 
     expect(app.getRecentValues()).toEqual([]);
+  });
+
+  test('is cancelled by Equals', async () => {
+    const app = await launchStore();
+    app.pressKeys('9=');
+    // With another entry on top, the duplicate rule would not hide a second save.
+    app.dispatch(recentSaved({ input: '1', value: 1, sourceUnitId: 'bar' }));
+
+    await advanceTime(2000);
+
+    expect(app.getRecentValues()).toEqual([1, 9]);
   });
 
   test('does not save an incomplete input', async () => {

@@ -5,6 +5,10 @@ describe('Automatic precision', () => {
     expect(formatValue(31.9083023, 'en', 'auto')).toBe('31.9083');
   });
 
+  test('rounds a tie away from zero', () => {
+    expect(formatValue(-1.000025, 'en', 'auto')).toBe('-1.00003');
+  });
+
   test('trims trailing zeros', () => {
     expect(formatValue(2.5, 'en', 'auto')).toBe('2.5');
   });

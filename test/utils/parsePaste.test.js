@@ -78,6 +78,10 @@ describe('surrounding text', () => {
     '*36*',
     '≈36!',
     'max.36',
+    '(max).36',
+    'Front (cold),36',
+    'tyres ,36',
+    '前轮，36',
     '+36',
     'Front tyre - 36',
     '36 - cold',
@@ -131,11 +135,11 @@ describe('units', () => {
     ],
     kPa: ['kpa', 'KPA', 'kPag', 'Kilopascal', 'kilo pascals', 'kN/m2', '㎪'],
     MPa: ['MPa', 'mpa', 'MPA', 'megapascals', 'N/mm²'],
-    Pa: ['pa', 'pascals', 'N/m²'],
-    hPa: ['HPA', 'hectopascal', 'Hektopascal', 'mb', 'MBAR', 'millibars'],
-    atm: ['ATM', 'atmospheres'],
+    Pa: ['pa', 'pascals', 'N/m²', 'N·m⁻²'],
+    hPa: ['HPA', 'hectopascal', 'Hektopascal', 'mb', 'MBAR', 'millibars', 'milibar'],
+    atm: ['ATM', 'atmospheres', 'atmosphères'],
     mmHg: ['MMHG', 'mm-Hg', 'millimetres of mercury', 'millimeters of mercury', 'мм рт. ст.'],
-    inHg: ['in Hg', 'in. Hg', '″Hg', 'inches of mercury'],
+    inHg: ['in Hg', 'in. Hg', '″Hg', 'inches of mercury', 'inHgA'],
   };
   const cases = Object.entries(SPELLINGS).flatMap(([unitId, spellings]) =>
     spellings.map(spelling => [spelling, unitId]),
@@ -145,14 +149,20 @@ describe('units', () => {
     expect(parsePaste(`2.5 ${spelling}`, 'en')).toMatchObject({ expression: '2.5', unitId });
   });
 
-  test.each(['PSI: 32', 'Pressure (psi) = 32'])(
+  test.each(['PSI: 32', 'Pressure (psi) = 32', 'PSI is 32', '"pressure_psi": 32'])(
     'reads the unit that labels the number in %s',
     text => {
       expect(parsePaste(text, 'en').unitId).toBe('psi');
     },
   );
 
-  test.each(['32 barrels', '32 passengers', 'Atm. pressure 32'])('finds no unit in %s', text => {
+  test.each([
+    '32 barrels',
+    '32 passengers',
+    'Atm. pressure 32',
+    'convert 32 to bar',
+    '32 in Erie, PA',
+  ])('finds no unit in %s', text => {
     expect(parsePaste(text, 'en').unitId).toBeNull();
   });
 
@@ -177,6 +187,8 @@ describe('refusals', () => {
     '32 +/- 2',
     '32 psi / 2.2 bar',
     '32+5=37',
+    'O2 200 bar',
+    'Tank #2 150 psi',
   ])('refuses the two readings in %j', text => {
     expect(getRefusal(text)).toBe('multipleReadings');
   });
@@ -218,7 +230,14 @@ describe('refusals', () => {
     'technical atmospheres',
     'pounds per square foot',
     'in',
+    'in falling',
+    '(in)',
+    '"',
     'lbs',
+    'iwc',
+    'G Pa',
+    'kg/cm2g',
+    'kg cm-2',
   ])('refuses the unsupported unit %s', unit => {
     expect(getRefusal(`5 ${unit}`)).toBe('unsupportedUnit');
   });
@@ -227,12 +246,18 @@ describe('refusals', () => {
     expect(getRefusal(text)).toBe('unreadableNumber');
   });
 
-  test.each(['2^3', '2**3', '10²', '10⁻³ bar', '√4', 'sqrt(4)'])(
-    'refuses the power or root %s',
-    text => {
-      expect(getRefusal(text)).toBe('unreadableNumber');
-    },
-  );
+  test.each([
+    '2^3',
+    '2**3',
+    '10²',
+    '10⁻³ bar',
+    '√4',
+    'sqrt(4)',
+    '1.5 x 10-3 mbar',
+    '1.013 x 105 Pa',
+  ])('refuses the power or root %s', text => {
+    expect(getRefusal(text)).toBe('unreadableNumber');
+  });
 
   test.each(['½', '2½ bar', '2 ½', '1 1/2 psi'])('refuses the fraction %s', text => {
     expect(getRefusal(text)).toBe('unreadableNumber');
@@ -245,16 +270,19 @@ describe('refusals', () => {
     },
   );
 
-  test.each(['3k psi', '2 million Pa', '32+10%', '2 and a half bar'])(
+  test.each(['3k psi', '2 million Pa', '2 Millionen Pa', '10万Pa', '32+10%', '2 and a half bar'])(
     'refuses %s, whose words change the value',
     text => {
       expect(getRefusal(text)).toBe('unreadableNumber');
     },
   );
 
-  test.each(['- 36 psi', 'Front-36'])('refuses %s, whose dash may or may not be a sign', text => {
-    expect(getRefusal(text)).toBe('unreadableNumber');
-  });
+  test.each(['- 36 psi', 'Front-36', 'Front (cold)—36', 'Pressure:- 36', 'Vacuum - 0.8 bar'])(
+    'refuses %s, whose dash may or may not be a sign',
+    text => {
+      expect(getRefusal(text)).toBe('unreadableNumber');
+    },
+  );
 
   test('accepts 1,000 characters of text', () => {
     expect(getExpression('5'.padEnd(1000))).toBe('5');

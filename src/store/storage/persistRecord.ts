@@ -15,6 +15,7 @@ export async function persistRecord<Value>(
 ): Promise<void> {
   let isLoaded = false;
   let isSaving = false;
+  let hasDeferredUpdate = false;
   let savedValue: Value;
 
   const getCurrentValue = () => record.selectValue(store.getState());
@@ -39,27 +40,26 @@ export async function persistRecord<Value>(
     savedValue = value;
   }
 
-  // AsyncStorage does not order concurrent writes, so only one is in flight. Changes made in the
-  // meantime are written by the next iteration.
-  async function saveChanges() {
+  // AsyncStorage does not order concurrent writes, so only one is in flight.
+  async function handleStoreUpdate() {
     if (isSaving) {
+      hasDeferredUpdate = true;
+      return;
+    }
+    if (getCurrentValue() === savedValue) {
       return;
     }
     isSaving = true;
-    let attemptedValue = savedValue;
-    while (getCurrentValue() !== attemptedValue) {
-      attemptedValue = getCurrentValue();
-      try {
-        await saveValue();
-        attemptedValue = savedValue;
-      } catch {
-        // `savedValue` remains stale, so the next store update retries.
-      }
-    }
+    // On an error `savedValue` remains stale, so the next update retries.
+    await saveValue().catch(() => undefined);
     isSaving = false;
+    if (hasDeferredUpdate) {
+      hasDeferredUpdate = false;
+      void handleStoreUpdate();
+    }
   }
 
   await loadValue().catch(() => undefined);
   savedValue = getCurrentValue();
-  store.subscribe(() => void saveChanges());
+  store.subscribe(() => void handleStoreUpdate());
 }

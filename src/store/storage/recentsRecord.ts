@@ -6,7 +6,7 @@ import { isInRange } from '../../utils/pressureInput';
 import { convertPressure, UNIT_IDS } from '../../utils/units';
 import { isDuplicate, MAX_RECENT_COUNT, type RecentConversion } from '../recentsSlice';
 import { selectRecents } from '../selectors';
-import { parseValidElements, removeRepeats, type StoredRecord } from './storedRecord';
+import { parseValidElements, removeDuplicates, type StoredRecord } from './storedRecord';
 
 const expressionSchema = v.pipe(
   v.string(),
@@ -44,7 +44,7 @@ export const recentsRecord: StoredRecord<RecentConversion[]> = {
   toData: recents => (recents.length === 0 ? null : recents),
 
   parseData: data =>
-    removeRepeats(parseValidElements(recentSchema, data), 'id').slice(0, MAX_RECENT_COUNT),
+    removeDuplicates(parseValidElements(recentSchema, data), 'id').slice(0, MAX_RECENT_COUNT),
 
   mergeValues(stored, current) {
     const oldestAdded = current.at(-1);

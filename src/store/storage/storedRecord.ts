@@ -43,7 +43,7 @@ export function parseValidElements<Element>(
 }
 
 /** Keeps the first element for each value of `property`. */
-export function removeRepeats<Element>(elements: Element[], property: keyof Element): Element[] {
+export function removeDuplicates<Element>(elements: Element[], property: keyof Element): Element[] {
   return elements.filter(
     (element, index) =>
       elements.findIndex(other => other[property] === element[property]) === index,

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { UNIT_IDS, type UnitPreference } from '../../utils/units';
 import { selectUnits } from '../selectors';
 import { DEFAULT_UNITS } from '../unitsSlice';
-import { parseValidElements, removeRepeats, type StoredRecord } from './storedRecord';
+import { parseValidElements, removeDuplicates, type StoredRecord } from './storedRecord';
 
 const unitSchema = v.object({
   unitId: v.picklist(UNIT_IDS),
@@ -30,7 +30,7 @@ export const unitsRecord: StoredRecord<UnitPreference[]> = {
     const storedUnits = parseValidElements(unitSchema, data)
       .sort((left, right) => left.position - right.position)
       .map(({ unitId, visible }) => ({ unitId, visible }));
-    return ensureVisibleUnit(removeRepeats([...storedUnits, ...DEFAULT_UNITS], 'unitId'));
+    return ensureVisibleUnit(removeDuplicates([...storedUnits, ...DEFAULT_UNITS], 'unitId'));
   },
 
   mergeValues(stored, current) {

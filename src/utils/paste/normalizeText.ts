@@ -22,11 +22,13 @@ export function normalizeText(text: string): string {
       // Soft hyphens, zero-width characters and bidirectional marks.
       .replace(/[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '')
       .replace(/[\u0660-\u0e59]/g, toAsciiDigit)
+      // A quotation mark after a number is an inch mark unless it closes a quotation.
+      .replace(/^([^"]*\d) ?(?:"|'')/, '$1 in ')
       // A typographic dash directly between digits is a range, never a subtraction.
       .replace(/(?<=\d)[–—](?=\d)/g, ' to ')
       .replace(/[\u2010-\u2015]/g, '-')
       .replace(/\+ ?\/ ?[-−]/g, '±')
-      .replace(/[×✕✖⋅∙∗]|(?<=[\d)] ?)x(?= ?[-−.,(]?\d)/gi, '*')
+      .replace(/[×✕✖⋅∙∗]|(?<=^|[\d)] ?)x(?= ?[-−.,(]?\d)/gi, '*')
       .replace(/∕/g, '/')
   );
 }

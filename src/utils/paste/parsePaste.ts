@@ -1,4 +1,4 @@
-import { isOperator } from '../expression';
+import { isOperator, isPlainNumber } from '../expression';
 import { MAX_INPUT_LENGTH } from '../inputText';
 import type { NumberFormat } from '../numberFormat';
 import type { UnitId } from '../units';
@@ -6,7 +6,7 @@ import { findUnitAfterNumber, findUnitBeforeNumber } from './findUnit';
 import { normalizeText } from './normalizeText';
 import { NUMBER_SOURCE, readNumber } from './readNumber';
 import { isRefusal, type Refusal } from './refusal';
-import { findAmbiguity, isRangeOrPair, readSign, type TextParts } from './surroundingText';
+import { findAmbiguity, readSign, type TextParts } from './surroundingText';
 
 const MAX_PASTE_LENGTH = 1000;
 
@@ -17,11 +17,18 @@ const EXPRESSION_PATTERN = new RegExp(
   'i',
 );
 
+// Before a unit, these canonical expressions are not calculations.
+const RANGE_OR_PAIR = /^-?[\d.]+(?:(?:\+?-|--|\/)[\d.]+)+$/;
+// "1.5*10-3" and "1.013*105" are powers of ten that lost their superscript.
+const FLATTENED_POWER = /^-?[\d.]+\*10(?:-\d\d?|[1-9])$/;
+
 export type PastedInput = {
   /** Canonical text for the field. */
   expression: string;
-  /** The "*" of "*2", or "". It applies only if the paste continues an expression. */
+  /** The "*" of "*2", or "". It applies only if the paste follows a number. */
   leadingOperator: string;
+  /** True for "(3+4)": without its brackets, it cannot become part of a longer expression. */
+  isBracketed: boolean;
   unitId: UnitId | null;
 };
 
@@ -36,47 +43,39 @@ function splitText(text: string): TextParts | null {
   );
 }
 
-function readOperator(text: string): string {
-  return text.replace(/\s/g, '').replaceAll('−', '-').replace('÷', '/');
+function normalizeOperators(text: string): string {
+  return text.replace(/\s/g, '').replaceAll('−', '-').replaceAll('÷', '/');
 }
 
-function readUnit(parts: TextParts, operators: string[]): UnitId | null | Refusal {
+function readUnit(parts: TextParts): UnitId | null | Refusal {
   const suffixUnit = findUnitAfterNumber(parts.suffix);
-  const ambiguity = findAmbiguity(parts, suffixUnit);
-  if (ambiguity) {
-    return { refusal: ambiguity };
-  }
   const unit = suffixUnit ?? findUnitBeforeNumber(parts.prefix);
-  if (!unit) {
-    return null;
-  }
-  if (unit.unitId === 'unsupported') {
+  if (unit?.unitId === 'unsupported') {
     return { refusal: 'unsupportedUnit' };
   }
-  return isRangeOrPair(operators) ? { refusal: 'multipleReadings' } : unit.unitId;
+  const ambiguity = findAmbiguity(parts, suffixUnit);
+  return ambiguity ? { refusal: ambiguity } : (unit?.unitId ?? null);
 }
 
-function readExpression(
-  parts: TextParts,
-  operators: string[],
-  numberFormat: NumberFormat,
-): string | Refusal {
+function readExpression(parts: TextParts, numberFormat: NumberFormat): string | Refusal {
   const sign = readSign(parts);
   if (sign === null) {
     return { refusal: 'unreadableNumber' };
   }
+  const numberTexts = parts.expression.match(NUMBER_PATTERN) ?? [];
+  const textsAfterNumbers = parts.expression.split(NUMBER_PATTERN).slice(1);
   let expression: string = sign;
-  for (const [index, numberText] of (parts.expression.match(NUMBER_PATTERN) ?? []).entries()) {
+  for (const [index, numberText] of numberTexts.entries()) {
     const number = readNumber(numberText, numberFormat);
     if (isRefusal(number)) {
       return number;
     }
-    expression += number + (operators[index] ?? '');
+    expression += number + normalizeOperators(textsAfterNumbers[index] ?? '');
   }
   // An incomplete expression such as "32+" keeps its operator; the "*" of "*32*" is punctuation.
-  const trailingOperator = readOperator(parts.suffix);
-  if (isOperator(trailingOperator) && readOperator(parts.prefix) === sign) {
-    expression += trailingOperator;
+  const suffix = normalizeOperators(parts.suffix);
+  if (isOperator(suffix) && normalizeOperators(parts.prefix) === sign) {
+    expression += suffix;
   }
   return expression.length > MAX_INPUT_LENGTH ? { refusal: 'textTooLong' } : expression;
 }
@@ -90,15 +89,25 @@ export function parsePaste(text: string, numberFormat: NumberFormat): PastedInpu
   if (!parts) {
     return { refusal: 'noNumber' };
   }
-  const operators = parts.expression.split(NUMBER_PATTERN).slice(1, -1).map(readOperator);
-  const unitId = readUnit(parts, operators);
+  const unitId = readUnit(parts);
   if (isRefusal(unitId)) {
     return unitId;
   }
-  const expression = readExpression(parts, operators, numberFormat);
+  const expression = readExpression(parts, numberFormat);
   if (isRefusal(expression)) {
     return expression;
   }
-  const prefix = readOperator(parts.prefix);
-  return { expression, leadingOperator: /^[+*/]$/.test(prefix) ? prefix : '', unitId };
+  if (unitId !== null && RANGE_OR_PAIR.test(expression)) {
+    return { refusal: 'multipleReadings' };
+  }
+  if (unitId !== null && FLATTENED_POWER.test(expression)) {
+    return { refusal: 'unreadableNumber' };
+  }
+  const prefix = normalizeOperators(parts.prefix);
+  return {
+    expression,
+    leadingOperator: /^[+*/]-?$/.test(prefix) ? prefix.charAt(0) : '',
+    isBracketed: /[([{]-?$/.test(prefix) && !isPlainNumber(expression),
+    unitId,
+  };
 }

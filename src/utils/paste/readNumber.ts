@@ -7,9 +7,10 @@ import type { Refusal } from './refusal';
 
 const ARABIC_SEPARATORS: Separators = { decimal: '٫', group: '٬' };
 
-const SPACE_GROUPED_INTEGER = String.raw`[1-9]\d{0,2}(?: \d{3})+(?!\d)`;
-// A separator after a letter or another separator is punctuation, as in "max.36".
-const OMITTED_INTEGER = String.raw`(?<![a-z.,])(?=[.,]\d)`;
+// A digit after a letter or "#" is a label, as in "O2 200 bar".
+const SPACE_GROUPED_INTEGER = String.raw`(?<![a-z#])[1-9]\d{0,2}(?: \d{3})+(?!\d)`;
+// Elsewhere a leading separator is punctuation, as in "max.36" and "tyres ,32".
+const OMITTED_INTEGER = String.raw`(?<=^|[-−+*/÷\s([=:~≈<>"])(?=\.\d|(?<![a-z] ),\d)`;
 const SEPARATED_DIGITS = String.raw`(?:[.,'٫٬]\d+)*`;
 const SPACE_GROUPED_FRACTION = String.raw`(?<=[.,]\d{3})(?: \d{3})*(?: \d{1,2})?(?!\d)`;
 const TRAILING_SEPARATOR = String.raw`[.,](?=[-−+*/÷e])`;
@@ -36,8 +37,8 @@ function readDecimal(text: string, separators: Separators, canBeGrouped: boolean
   if (!isIntegerValid || !/^[\d ]*$/.test(fraction) || extraParts.length > 0) {
     return null;
   }
-  const digits = fraction === '' ? integer : `${integer}_${fraction}`;
-  return digits.replace(/[^\d_]/g, '').replace('_', '.');
+  const integerDigits = integer.replace(/\D/g, '');
+  return fraction === '' ? integerDigits : `${integerDigits}.${fraction.replaceAll(' ', '')}`;
 }
 
 /** Reads one match of `NUMBER_SOURCE` as a canonical decimal, preferring `numberFormat`. */
