@@ -9,8 +9,9 @@ import { MAX_CONTROL_FONT_SCALE, sizes, spacing } from '../utils/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-// The left edge belongs to the iOS back swipe.
+// The left edge and every rightward drag belong to the iOS back swipe.
 const SWIPE_AREA = { left: -sizes.touchTarget };
+const UNREACHABLE_DRAG_DISTANCE = 10_000;
 const RELEASE_SPRING = { damping: 60, mass: 1, stiffness: 900 };
 
 function DeleteAction() {
@@ -36,6 +37,7 @@ export function SwipeToDelete({ onSwipeStart, onDelete, children }: Props) {
   return (
     <Swipeable
       hitSlop={SWIPE_AREA}
+      dragOffsetFromLeft={UNREACHABLE_DRAG_DISTANCE}
       overshootRight={false}
       animationOptions={RELEASE_SPRING}
       renderRightActions={() => <DeleteAction />}

@@ -1,5 +1,7 @@
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, { ScaleDecorator } from 'react-native-draggable-flatlist';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { sizes, spacing } from '../utils/theme';
 import type { UnitId, UnitPreference } from '../utils/units';
@@ -21,10 +23,16 @@ type Props = {
 
 /** The only user of react-native-draggable-flatlist, which needs the deprecated InteractionManager. */
 export function UnitList({ units, onToggle, onMove, onDraggingChange }: Props) {
+  // The library retains the distance of a swipe that dragged no row, and applies it to the next drag.
+  const dragDistance = useRef<SharedValue<number>>(null);
+  // It also retains row offsets after an unanimated drop (Reduce Motion); remounting clears them.
+  const [dropCount, setDropCount] = useState(0);
+
   return (
     <View>
       <Card style={StyleSheet.absoluteFill} />
       <DraggableFlatList
+        key={dropCount}
         data={units}
         keyExtractor={unit => unit.unitId}
         scrollEnabled={false}
@@ -33,8 +41,12 @@ export function UnitList({ units, onToggle, onMove, onDraggingChange }: Props) {
         animationConfig={DROP_SPRING}
         containerStyle={styles.container}
         contentContainerStyle={styles.content}
+        onAnimValInit={values => {
+          dragDistance.current = values.touchTranslate;
+        }}
         onDragBegin={() => onDraggingChange(true)}
         onDragEnd={({ from, to }) => {
+          setDropCount(count => count + 1);
           onDraggingChange(false);
           onMove(from, to);
         }}
@@ -48,7 +60,10 @@ export function UnitList({ units, onToggle, onMove, onDraggingChange }: Props) {
                 isLast={index === units.length - 1}
                 isDragging={isActive}
                 onToggle={() => onToggle(item.unitId)}
-                onDragStart={drag}
+                onDragStart={() => {
+                  dragDistance.current?.set(0);
+                  drag();
+                }}
                 onMove={offset => onMove(index, index + offset)}
               />
             </ScaleDecorator>

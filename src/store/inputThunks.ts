@@ -1,7 +1,6 @@
 import { toDecimal } from '../utils/decimal';
 import { toInputText, toRowInputText } from '../utils/inputText';
 import { getKeyEdit, type Key } from '../utils/keys';
-
 import { strings } from '../utils/strings';
 import { findExceededLimit, type TextEdit } from '../utils/textEdit';
 import { convertPressure, type UnitId } from '../utils/units';

@@ -75,6 +75,21 @@ test('a second drag starts from the new order', async ({ app, page }) => {
   await expect(page.getByRole('switch').nth(4)).toHaveAccessibleName(/^bar/);
 });
 
+test('a long press without movement ends, also after a swipe over the handles', async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+  await app.tapButtons('Settings', /^Units/);
+  await app.drag(page.getByTestId('drag-handle-bar'), { y: 120 });
+
+  await app.drag(page.getByTestId('drag-handle-psi'), { isLongPress: true });
+  await app.tapSwitch('Pa');
+
+  await expect(page.getByRole('switch').nth(1)).toHaveAccessibleName(/^psi/);
+  await expect(page.getByRole('switch', { checked: false })).toHaveCount(1);
+});
+
 test('the input survives a relaunch', async ({ app }) => {
   await app.launch();
   await app.tapKeys('32+5');
