@@ -78,6 +78,7 @@ describe('surrounding text', () => {
     '*36*',
     '≈36!',
     'max.36',
+    '36,even cold',
     '(max).36',
     'Front (cold),36',
     'tyres ,36',
@@ -263,7 +264,7 @@ describe('refusals', () => {
     expect(getRefusal(text)).toBe('unreadableNumber');
   });
 
-  test.each(['1,2,3', '1,23,4', '1.234.5', '1..2', "5'11", '1,013 998', '2·2'])(
+  test.each(['1,2,3', '1,23,4', '1.234.5', '1..2', "5'11", '1,013 998', '2·2', '#DIV/0!'])(
     'refuses the malformed number %s',
     text => {
       expect(getRefusal(text)).toBe('unreadableNumber');

@@ -63,14 +63,14 @@ function readExpression(parts: TextParts, numberFormat: NumberFormat): string | 
     return { refusal: 'unreadableNumber' };
   }
   const numberTexts = parts.expression.match(NUMBER_PATTERN) ?? [];
-  const textsAfterNumbers = parts.expression.split(NUMBER_PATTERN).slice(1);
+  const operatorTexts = parts.expression.split(NUMBER_PATTERN).slice(1, -1);
   let expression: string = sign;
   for (const [index, numberText] of numberTexts.entries()) {
     const number = readNumber(numberText, numberFormat);
     if (isRefusal(number)) {
       return number;
     }
-    expression += number + normalizeOperators(textsAfterNumbers[index] ?? '');
+    expression += number + normalizeOperators(operatorTexts[index] ?? '');
   }
   // An incomplete expression such as "32+" keeps its operator; the "*" of "*32*" is punctuation.
   const suffix = normalizeOperators(parts.suffix);

@@ -4,9 +4,9 @@ import type { RefusalReason } from './refusal';
 /** The first expression in a pasted text, and the text before and after it. */
 export type TextParts = { prefix: string; expression: string; suffix: string };
 
-// Text before the expression that changes its value: "√4", "sqrt(4)", "-(4)", "--4".
+// Text before the expression that changes its value: "√4", "sqrt(4)", "-(4)", "--4", "#DIV/0!".
 const FUNCTION_PREFIX =
-  /(?:[√∛^]|\b(?:sqrt|log|ln|exp|sin|cos|tan)|[-−*/÷] *[([]|[-−] *[-−])[ (]*$/i;
+  /(?:[√∛^]|[a-z]\/|\b(?:sqrt|log|ln|exp|sin|cos|tan)|[-−*/÷] *[([]|[-−] *[-−])[ (]*$/i;
 // A symbol after the expression that changes its value: "5%", "2π", "3k", "1 1/2".
 const FACTOR_SYMBOL = /^(?:[%‰π万亿]|k\b|\d+\/\d)/i;
 const FACTOR_WORD =
