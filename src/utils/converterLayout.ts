@@ -20,9 +20,9 @@ function clampKeyHeight(height: number): number {
 function getRowHeight(listHeight: number, rowCount: number): number {
   const { min, regular } = sizes.resultRowHeight;
   if (rowCount * min > listHeight) {
-    // A row that is half visible shows that the list scrolls.
-    const visibleRowCount = Math.max(1, Math.round(listHeight / min)) - 0.5;
-    return Math.max(min, Math.floor(listHeight / visibleRowCount));
+    // The list ends on a whole row: a value that is cut at its baseline shows "," as ".".
+    const visibleRowCount = Math.max(1, Math.floor(listHeight / min));
+    return Math.max(min, listHeight / visibleRowCount);
   }
   const max = Math.max(regular, listHeight / UNIT_IDS.length);
   return Math.min(max, listHeight / rowCount);

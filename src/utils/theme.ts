@@ -85,8 +85,9 @@ export const typography = {
   smallCaption: { fontFamily: fonts.regular, fontSize: 12 },
 };
 
-/** Result values use `large` on a tablet, and move below their label rather than shrink past `min`. */
-export const VALUE_FONT_SIZES = { min: 13, large: 30 };
+/** A result value moves below its label rather than shrink past `min`. */
+export const VALUE_FONT_SIZES = { min: 13, max: typography.value.fontSize };
+export const LARGE_VALUE_FONT_SIZES = { min: 20, max: 30 };
 
 /** The input uses the largest of these font sizes at which it fits. */
 export const INPUT_FONT_SIZES = [44, 36, 29, 23];
@@ -121,7 +122,7 @@ export const sizes = {
   keyGap: 6,
   columnGap: 20,
   largeControl: 50,
-  unitRow: 56,
+  unitRow: 54,
   settingsRow: 60,
   dragHandle: 52,
   recentRow: 68,

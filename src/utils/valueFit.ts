@@ -1,6 +1,6 @@
 import type { ConverterLayout } from './converterLayout';
 import { getFittingFontSize } from './textFit';
-import { sizes, spacing, typography, VALUE_FONT_SIZES } from './theme';
+import { LARGE_VALUE_FONT_SIZES, sizes, spacing, VALUE_FONT_SIZES } from './theme';
 
 /** A row's padding, the gap after its label and its copy button. */
 const RESERVED_WIDTH = spacing.lg + spacing.sm + sizes.touchTarget;
@@ -22,18 +22,15 @@ export function getValueFit(
 ): ValueFit {
   const isLarge = layout.kind === 'tablet';
   const labelWidth = isLarge ? sizes.largeUnitLabelWidth : sizes.unitLabelWidth;
+  const fontSizes = isLarge ? LARGE_VALUE_FONT_SIZES : VALUE_FONT_SIZES;
   const innerWidth = layout.columnWidth - RESERVED_WIDTH;
   const widthBesideSymbol = innerWidth - labelWidth.symbol * fontScale;
-  const isStacked =
-    getFittingFontSize(widestValue, widthBesideSymbol) < VALUE_FONT_SIZES.min * fontScale;
+  const isStacked = getFittingFontSize(widestValue, widthBesideSymbol) < fontSizes.min * fontScale;
   const maxWidth = isStacked ? innerWidth : widthBesideSymbol;
   return {
     isStacked,
     minWidth: Math.max(0, innerWidth - labelWidth.name * fontScale),
     maxWidth,
-    maxFontSize: Math.min(
-      isLarge ? VALUE_FONT_SIZES.large : typography.value.fontSize,
-      Math.floor(getFittingFontSize(widestValue, maxWidth)),
-    ),
+    maxFontSize: Math.min(fontSizes.max, Math.floor(getFittingFontSize(widestValue, maxWidth))),
   };
 }

@@ -4,6 +4,10 @@ test('stops few rows at 64 points', () => {
   expect(getConverterLayout(366, 761, 2).rowHeight).toBe(64);
 });
 
+test('ends a scrolling list on a whole row', () => {
+  expect(getConverterLayout(726, 360, 9).rowHeight).toBe(360 / 8);
+});
+
 test('grows the rows and keys on a taller screen', () => {
   const regular = getConverterLayout(366, 761, 9);
   const tall = getConverterLayout(388, 860, 9);

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
@@ -19,6 +20,7 @@ import { RowValue } from './RowValue';
 export function Results({ layout }: { layout: ConverterLayout }) {
   const dispatch = useAppDispatch();
   const { fontScale } = useWindowDimensions();
+  const scrollViewRef = useRef<ScrollView>(null);
   const unitIds = useAppSelector(selectVisibleUnitIds);
   const sourceUnitId = useAppSelector(selectSourceUnitId);
   const fit = useAppSelector(
@@ -29,7 +31,13 @@ export function Results({ layout }: { layout: ConverterLayout }) {
   return (
     <Card style={styles.card}>
       {/* By default, the first tap in a scroll view only takes the focus from the field. */}
-      <ScrollView keyboardShouldPersistTaps="always" alwaysBounceVertical={false}>
+      <ScrollView
+        ref={scrollViewRef}
+        persistentScrollbar
+        onLayout={() => scrollViewRef.current?.flashScrollIndicators()}
+        keyboardShouldPersistTaps="always"
+        alwaysBounceVertical={false}
+      >
         {unitIds.map((unitId, index) => (
           <ResultRow
             key={unitId}
