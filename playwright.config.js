@@ -23,5 +23,9 @@ module.exports = defineConfig({
     { name: 'e2e', testDir: 'test/e2e' },
     { name: 'screenshots', testDir: 'test/screenshots', use: { deviceScaleFactor: 2 } },
   ],
-  webServer: { command: `npm run dev -- --port ${PORT} --strictPort`, port: PORT },
+  webServer: {
+    command: `npm run dev -- --mode test --port ${PORT} --strictPort`,
+    port: PORT,
+    gracefulShutdown: { signal: 'SIGINT', timeout: 5000 },
+  },
 });

@@ -28,9 +28,11 @@ const workletsPlugin: Plugin = {
 };
 
 export default defineConfig(({ mode }) => {
-  const define = { __DEV__: String(mode === 'development'), global: 'globalThis' };
+  const define = { __DEV__: String(mode !== 'production'), global: 'globalThis' };
   return {
     root: import.meta.dirname,
+    // Vite allows one server per cache directory, and the tests may run beside `npm run dev`.
+    cacheDir: `../node_modules/.vite/${mode}`,
     define,
     plugins: [workletsPlugin],
     oxc: { jsx: { runtime: 'automatic' } },
