@@ -33,7 +33,13 @@ function getPortraitLayout(width: number, height: number, rowCount: number): Con
   // Keys and the rows of a full list grow in proportion to their base heights.
   const baseHeight =
     KEY_ROW_COUNT * sizes.keyHeight.regular + UNIT_IDS.length * sizes.resultRowHeight.min;
-  const keyHeight = clampKeyHeight((sizes.keyHeight.regular * sharedHeight) / baseHeight);
+  const proportionalHeight = (sizes.keyHeight.regular * sharedHeight) / baseHeight;
+  // The keys shrink further if that lets every row fit.
+  const fittingHeight = (sharedHeight - rowCount * sizes.resultRowHeight.min) / KEY_ROW_COUNT;
+  const canFitAllRows = fittingHeight >= sizes.keyHeight.min;
+  const keyHeight = clampKeyHeight(
+    canFitAllRows ? Math.min(proportionalHeight, fittingHeight) : proportionalHeight,
+  );
   const rowHeight = getRowHeight(sharedHeight - KEY_ROW_COUNT * keyHeight, rowCount);
   return { kind: 'portrait', columnWidth: width, keyHeight, rowHeight };
 }

@@ -8,6 +8,10 @@ test('ends a scrolling list on a whole row', () => {
   expect(getConverterLayout(726, 360, 9).rowHeight).toBe(360 / 8);
 });
 
+test('shrinks the keys when that lets all nine rows fit', () => {
+  expect(getConverterLayout(351, 730, 9)).toMatchObject({ keyHeight: 45, rowHeight: 44 });
+});
+
 test('grows the rows and keys on a taller screen', () => {
   const regular = getConverterLayout(366, 761, 9);
   const tall = getConverterLayout(388, 860, 9);
