@@ -20,7 +20,7 @@ type Props = Omit<PressableProps, 'style' | 'children'> & {
   children: ReactNode;
 };
 
-/** The base of every control: an accessible name, a 44-point target, pressed and disabled looks. */
+/** A control with an explicit accessible name, a 44-point target, pressed and disabled looks. */
 export function AppPressable({ label, background, pressedBackground, style, ...props }: Props) {
   const { colors } = useTheme();
   const pressedStyle = pressedBackground

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { Key } from '../utils/keys';
@@ -34,7 +33,7 @@ type Props = {
   onPress: (key: Key) => void;
 };
 
-export const Keypad = memo(function Keypad({ width, keyHeight, decimalSeparator, onPress }: Props) {
+export function Keypad({ width, keyHeight, decimalSeparator, onPress }: Props) {
   const cellWidth = (width + sizes.keyGap) / COLUMN_COUNT;
   const cellHeight = keyHeight + sizes.keyGap;
   const textByKey: Partial<Record<Key, string>> = {
@@ -63,4 +62,4 @@ export const Keypad = memo(function Keypad({ width, keyHeight, decimalSeparator,
       })}
     </View>
   );
-});
+}

@@ -5,14 +5,13 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useTheme } from '../hooks/useTheme';
 import { strings } from '../utils/strings';
-import { MAX_CONTROL_FONT_SCALE, sizes, spacing } from '../utils/theme';
+import { MAX_CONTROL_FONT_SCALE, RELEASE_SPRING, sizes, spacing } from '../utils/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 // The left edge and every rightward drag belong to the iOS back swipe.
 const SWIPE_AREA = { left: -sizes.touchTarget };
 const UNREACHABLE_DRAG_DISTANCE = 10_000;
-const RELEASE_SPRING = { damping: 60, mass: 1, stiffness: 900 };
 
 function DeleteAction() {
   const { colors } = useTheme();

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, { ScaleDecorator } from 'react-native-draggable-flatlist';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { sizes, spacing } from '../utils/theme';
+import { RELEASE_SPRING, sizes, spacing } from '../utils/theme';
 import type { UnitId, UnitPreference } from '../utils/units';
 import { Card } from './Card';
 import { UnitRow } from './UnitRow';
@@ -12,7 +12,6 @@ import { UnitRow } from './UnitRow';
 // back swipe to their own recognizers.
 const DRAG_ACTIVATION_DISTANCE = 6;
 const DRAG_AREA = { left: 0, width: sizes.screenMargin + sizes.dragHandle };
-const DROP_SPRING = { damping: 60, mass: 1, stiffness: 900, overshootClamping: true };
 
 type Props = {
   units: UnitPreference[];
@@ -38,7 +37,7 @@ export function UnitList({ units, onToggle, onMove, onDraggingChange }: Props) {
         scrollEnabled={false}
         activationDistance={DRAG_ACTIVATION_DISTANCE}
         dragHitSlop={DRAG_AREA}
-        animationConfig={DROP_SPRING}
+        animationConfig={RELEASE_SPRING}
         containerStyle={styles.container}
         contentContainerStyle={styles.content}
         onAnimValInit={values => {

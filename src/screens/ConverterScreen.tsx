@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,7 +11,6 @@ import { pasteFromClipboard } from '../store/clipboardThunks';
 import { pressKey } from '../store/inputThunks';
 import { selectNumberFormat, selectVisibleUnitIds } from '../store/selectors';
 import { getConverterLayout } from '../utils/converterLayout';
-import type { Key } from '../utils/keys';
 import { SEPARATORS } from '../utils/numberFormat';
 import { sizes, spacing } from '../utils/theme';
 import { InputField } from './converter/InputField';
@@ -27,7 +25,6 @@ export function ConverterScreen({ navigation }: ScreenProps<'Converter'>) {
   const dispatch = useAppDispatch();
   const numberFormat = useAppSelector(selectNumberFormat);
   const rowCount = useAppSelector(selectVisibleUnitIds).length;
-  const handleKeyPress = useCallback((key: Key) => dispatch(pressKey(key)), [dispatch]);
 
   const { width, padding } = useContentArea(sizes.maxConverterWidth);
   const paddingTop = Math.max(useSafeAreaInsets().top, spacing.sm);
@@ -57,7 +54,7 @@ export function ConverterScreen({ navigation }: ScreenProps<'Converter'>) {
             width={layout.columnWidth}
             keyHeight={layout.keyHeight}
             decimalSeparator={SEPARATORS[numberFormat].decimal}
-            onPress={handleKeyPress}
+            onPress={key => dispatch(pressKey(key))}
           />
         }
       />

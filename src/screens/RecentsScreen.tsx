@@ -11,7 +11,7 @@ import { useAppSelector } from '../hooks/useAppSelector';
 import { useContentArea } from '../hooks/useContentArea';
 import type { RecentConversion } from '../store/recentsSlice';
 import { deleteRecent, restoreRecent } from '../store/recentsThunks';
-import { selectHasRecents, selectNumberFormat, selectRecents } from '../store/selectors';
+import { selectNumberFormat, selectRecents } from '../store/selectors';
 import { strings } from '../utils/strings';
 import { ANIMATION_DURATION_MS, MAX_CONTROL_FONT_SCALE, sizes } from '../utils/theme';
 import { ClearRecentsDialog } from './ClearRecentsDialog';
@@ -25,7 +25,7 @@ const ROW_TRANSITION = LinearTransition.duration(ANIMATION_DURATION_MS);
 export function RecentsScreen({ navigation }: ScreenProps<'Recents'>) {
   const dispatch = useAppDispatch();
   const recents = useAppSelector(selectRecents);
-  const hasRecents = useAppSelector(selectHasRecents);
+  const hasRecents = recents.length > 0;
   const numberFormat = useAppSelector(selectNumberFormat);
   const { width, padding } = useContentArea(sizes.readableWidth);
   const [isConfirming, setIsConfirming] = useState(false);

@@ -2,13 +2,19 @@ import { isOperator } from '../utils/expression';
 import { parsePaste } from '../utils/paste/parsePaste';
 import { isRefusal } from '../utils/paste/refusal';
 import { strings } from '../utils/strings';
-import { createCaret, findExceededLimit, type TextRange } from '../utils/textEdit';
+import { createCaret, type TextRange } from '../utils/textEdit';
 import type { UnitId } from '../utils/units';
-import { inputEdited, readingPasted } from './converterSlice';
+import { readingPasted } from './converterSlice';
+import { editInput } from './inputThunks';
 import { refuseAction } from './refuseAction';
 import type { AppThunk } from './rootReducer';
 import { selectInput, selectNumberFormat, selectValueText } from './selectors';
 import { toastShown } from './toastSlice';
+
+const PASTE_LIMIT_MESSAGES = {
+  ...strings.inputLimits,
+  characterLimit: strings.pasteRefusals.textTooLong,
+};
 
 export function copyRow(unitId: UnitId): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clipboard }) => {
@@ -52,14 +58,7 @@ export function pasteText(text: string, range: TextRange): AppThunk {
       ...range,
       text: (isAfterNumber ? paste.leadingOperator : '') + paste.expression,
     };
-    const limit = findExceededLimit(input, edit);
-    if (limit === null) {
-      dispatch(inputEdited(edit));
-    } else if (limit === 'characterLimit') {
-      dispatch(refuseAction(strings.pasteRefusals.textTooLong));
-    } else {
-      dispatch(refuseAction(strings.inputLimits.digitLimit));
-    }
+    dispatch(editInput(edit, PASTE_LIMIT_MESSAGES));
   };
 }
 

@@ -2,7 +2,7 @@ import { toDecimal } from '../utils/decimal';
 import { toInputText, toRowInputText } from '../utils/inputText';
 import { getKeyEdit, type Key } from '../utils/keys';
 import { strings } from '../utils/strings';
-import { findExceededLimit, type TextEdit } from '../utils/textEdit';
+import { findExceededLimit, type InputLimit, type TextEdit } from '../utils/textEdit';
 import { convertPressure, type UnitId } from '../utils/units';
 import { inputEdited, resultFinalized, rowTapped, sourceUnitChosen } from './converterSlice';
 import { saveRecent } from './recentsThunks';
@@ -17,11 +17,14 @@ import {
 } from './selectors';
 
 /** Applies `edit` unless it exceeds an input limit. Returns whether it was applied. */
-export function editInput(edit: TextEdit): AppThunk<boolean> {
+export function editInput(
+  edit: TextEdit,
+  limitMessages: Record<InputLimit, string> = strings.inputLimits,
+): AppThunk<boolean> {
   return (dispatch, getState) => {
     const limit = findExceededLimit(selectInput(getState()), edit);
     if (limit) {
-      dispatch(refuseAction(strings.inputLimits[limit]));
+      dispatch(refuseAction(limitMessages[limit]));
       return false;
     }
     dispatch(inputEdited(edit));

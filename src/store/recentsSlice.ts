@@ -22,7 +22,7 @@ export type DeletedRecent = { recent: RecentConversion; index: number };
 type Conversion = { input: string; value: number; sourceUnitId: UnitId };
 
 function createRecent({ input, value, sourceUnitId }: Conversion): RecentConversion {
-  // Without the reduction, "2.2+0.1" and its result "2.3" would not be duplicates.
+  // Without the reduction, "0.1*3" and its result "0.3" would not be duplicates.
   const inputValue = reducePrecision(value);
   return {
     id: nanoid(),

@@ -10,7 +10,11 @@ const TARGET_BY_SOURCE: Partial<Record<UnitId, { unitId: UnitId; decimalCount: n
   kPa: { unitId: 'mmHg', decimalCount: 0 },
 };
 
-function isWithin(value: number, unitId: UnitId, range: { min: number; max: number }): boolean {
+function isWithinRange(
+  value: number,
+  unitId: UnitId,
+  range: { min: number; max: number },
+): boolean {
   const pascals = convertPressure(value, unitId, 'Pa');
   return (
     pascals >= convertPressure(range.min, 'mmHg', 'Pa') &&
@@ -32,8 +36,8 @@ export function formatBloodPressure(
   const systolic = Number(match[1]);
   const diastolic = Number(match[2]);
   const isPossibleReading =
-    isWithin(systolic, sourceUnitId, SYSTOLIC_MMHG) &&
-    isWithin(diastolic, sourceUnitId, DIASTOLIC_MMHG) &&
+    isWithinRange(systolic, sourceUnitId, SYSTOLIC_MMHG) &&
+    isWithinRange(diastolic, sourceUnitId, DIASTOLIC_MMHG) &&
     diastolic < systolic;
   if (!isPossibleReading) {
     return null;

@@ -8,12 +8,12 @@ const OPERATION_PATTERN = new RegExp(`[-+*/]${OPERAND}`, 'g');
 
 export type ExpressionError = 'invalidExpression' | 'divisionByZero';
 
-export type Evaluation<Error = ExpressionError> =
+export type Evaluation<ErrorCode = ExpressionError> =
   | { parseState: 'empty' }
   | { parseState: 'valid'; value: number }
   // `value` is the result of the complete operations, or null if there is none.
   | { parseState: 'incomplete'; value: number | null }
-  | { parseState: 'invalid'; error: Error };
+  | { parseState: 'invalid'; error: ErrorCode };
 
 type Operation = { operator: string; operand: number };
 

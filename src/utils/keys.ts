@@ -2,9 +2,22 @@ import { isOperator } from './expression';
 import type { TextEdit, TextRange } from './textEdit';
 
 const CHARACTER_KEYS = [
-  ...(['0', '1', '2', '3', '4', '5', '6', '7', '8', '9'] as const),
-  ...(['.', '+', '-', '*', '/'] as const),
-];
+  '0',
+  '1',
+  '2',
+  '3',
+  '4',
+  '5',
+  '6',
+  '7',
+  '8',
+  '9',
+  '.',
+  '+',
+  '-',
+  '*',
+  '/',
+] as const;
 
 type EditingKey = (typeof CHARACTER_KEYS)[number] | 'backspace' | 'clear';
 

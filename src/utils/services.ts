@@ -6,7 +6,7 @@ export type Storage = {
   remove: (key: string) => Promise<void>;
 };
 
-/** These three types need no vibration permission on Android. */
+/** These three types need no vibration permission on Android 11 and later. */
 type HapticType = 'keyboardTap' | 'confirm' | 'reject';
 
 /** The platform features that an entry point passes to `App`. */

@@ -143,3 +143,6 @@ export const opacities = { pressed: 0.55, disabled: 0.35 };
 export const shadows = { raised: '0 6px 20px rgba(0, 0, 0, 0.22)' };
 
 export const ANIMATION_DURATION_MS = 200;
+
+/** Settles a released swipe or drag without a bounce. */
+export const RELEASE_SPRING = { damping: 60, mass: 1, stiffness: 900, overshootClamping: true };

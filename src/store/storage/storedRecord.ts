@@ -4,7 +4,7 @@ import type { RootState } from '../rootReducer';
 
 const FORMAT_VERSION = 1;
 
-const envelopeSchema = v.object({ data: v.unknown() });
+const envelopeSchema = v.pipe(v.string(), v.parseJson(), v.object({ data: v.unknown() }));
 
 /** Maps the value under one storage key to and from the store's state. */
 export type StoredRecord<Value> = {
@@ -26,7 +26,7 @@ export function serializeData(data: unknown): string {
 
 /** Returns undefined if `text` is absent or corrupt. */
 export function deserializeData(text: string | null): unknown {
-  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), envelopeSchema), text);
+  const result = v.safeParse(envelopeSchema, text);
   return result.success ? result.output.data : undefined;
 }
 
