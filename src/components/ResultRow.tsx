@@ -73,6 +73,11 @@ export function ResultRow(props: Props) {
 const styles = StyleSheet.create({
   body: { paddingLeft: spacing.lg, paddingRight: sizes.touchTarget, paddingVertical: spacing.xs },
   horizontal: { flexDirection: 'row-reverse', alignItems: 'center', gap: spacing.sm },
-  stacked: { flexDirection: 'column-reverse', alignItems: 'flex-end', justifyContent: 'center' },
+  stacked: {
+    flexDirection: 'column-reverse',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingVertical: spacing.xxs,
+  },
   copyButton: { position: 'absolute', right: 0, top: 0, bottom: 0, justifyContent: 'center' },
 });
